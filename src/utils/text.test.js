@@ -1,0 +1,18 @@
+import { countCodePoints, foldText, trimToNull } from './text';
+
+it('countCodePoints counts a surrogate pair once', () => {
+  expect(countCodePoints('Åse👶')).toBe(4);
+});
+
+it.each([
+  [' Åse ', 'åse'],
+  ['A\u030Ase', 'åse'],
+  ['BLÅBÆR', 'blåbær'],
+  ['Anne \u00A0Marie', 'anne marie'],
+])('foldText folds %j to %j', (text, expectedText) => {
+  expect(foldText(text)).toBe(expectedText);
+});
+
+it('trimToNull returns null for blank text', () => {
+  expect(trimToNull(' \n')).toBeNull();
+});
