@@ -1,0 +1,66 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import { deleteIfExists } from './deleteIfExists';
+import { encodeJpeg } from './encodeJpeg';
+
+/** The output directories of expo-image-picker and expo-image-manipulator, inside the cache. */
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+
+/**
+ * Every `path` is relative to the photo directory, because the absolute path of the document
+ * directory changes when iOS updates the app. Deleting something that is missing succeeds.
+ */
+export function createPhotoStorage(photoDirectoryName) {
+  const getRootDirectory = () => new Directory(Paths.document, photoDirectoryName);
+  const getFile = (path) => new File(getRootDirectory(), path);
+
+  return {
+    getUri: (path) => getFile(path).uri,
+
+    /** Stores `sourceUri` as a JPEG and resolves to its pixel size. Rejects if `path` exists. */
+    async savePhoto(sourceUri, path, maxSidePx) {
+      const { uri, width, height } = await encodeJpeg(sourceUri, maxSidePx);
+      try {
+        const file = getFile(path);
+        file.parentDirectory.create({ intermediates: true, idempotent: true });
+        await new File(uri).move(file);
+        return { width, height };
+      } finally {
+        deleteIfExists(new File(uri));
+      }
+    },
+
+    /** Resolves to a base64 JPEG of at most `maxSidePx`, or to null if `path` does not exist. */
+    async readPhotoBase64(path, maxSidePx) {
+      const file = getFile(path);
+      if (!file.exists) {
+        return null;
+      }
+      const { uri } = await encodeJpeg(file.uri, maxSidePx);
+      const temporaryFile = new File(uri);
+      try {
+        return await temporaryFile.base64();
+      } finally {
+        deleteIfExists(temporaryFile);
+      }
+    },
+
+    deleteSource: async (sourceUri) => deleteIfExists(new File(sourceUri)),
+
+    deleteFile: async (path) => deleteIfExists(getFile(path)),
+
+    deleteDirectory: async (path) => deleteIfExists(new Directory(getRootDirectory(), path)),
+
+    deleteAll: async () => deleteIfExists(getRootDirectory()),
+
+    /** Also deletes every picked photo that has not been saved, including pending ones. */
+    async clearCaches() {
+      for (const directoryName of CACHE_DIRECTORY_NAMES) {
+        deleteIfExists(new Directory(Paths.cache, directoryName));
+      }
+      await Image.clearMemoryCache();
+      await Image.clearDiskCache();
+    },
+  };
+}

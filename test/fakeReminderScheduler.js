@@ -1,0 +1,19 @@
+import { createMemoryReminderScheduler } from '../dev/memoryReminderScheduler';
+
+/**
+ * Returns an in-memory ReminderScheduler. Tests also call `setPermission('granted' | 'denied')`,
+ * `listScheduled()`, `listDelivered()`, `simulateTap(id)` and `advanceClockTo(date)`.
+ */
+export function createFakeReminderScheduler() {
+  const scheduler = createMemoryReminderScheduler();
+
+  return {
+    ...scheduler,
+
+    /** Sets Jest's clock to `date` and returns the reminders that fired on the way. */
+    advanceClockTo(date) {
+      jest.setSystemTime(date);
+      return scheduler.deliverDue();
+    },
+  };
+}
