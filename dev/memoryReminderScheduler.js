@@ -9,12 +9,12 @@ function sortByFireDate(reminders) {
  * Returns a ReminderScheduler that shows no notifications, with extra methods that inspect it and
  * simulate the operating system. A reminder is `{ id, fireDate, title, body }`.
  */
-export function createMemoryReminderScheduler() {
+export function createMemoryReminderScheduler({ isInitiallyGranted = false } = {}) {
   const scheduledById = new Map();
   const deliveredById = new Map();
   const tapListeners = new Set();
   let permission = 'granted';
-  let wasPermissionRequested = false;
+  let wasPermissionRequested = isInitiallyGranted;
   let launchTapId = null;
 
   const isGranted = () => wasPermissionRequested && permission === 'granted';

@@ -1,0 +1,26 @@
+import { createDeviceServices } from '../../src/services/createDeviceServices';
+import { createMemoryReminderScheduler } from '../memoryReminderScheduler';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserHtmlPreview } from './BrowserHtmlPreview';
+import { createBrowserPdfExporter } from './browserPdfExporter';
+import { createBrowserPhotoStorage } from './browserPhotoStorage';
+
+/** Sets the colours of scrollbars and other controls that the browser draws. */
+function setColorScheme(theme) {
+  document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+}
+
+/** The database, ids, settings and photo picker are the device adapters, which run in a browser. */
+export async function createBrowserServices(storageNames) {
+  return {
+    ...createDeviceServices(storageNames),
+    setColorScheme,
+    openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+    // Otherwise every reload would look like a withdrawn permission.
+    reminderScheduler: createMemoryReminderScheduler({ isInitiallyGranted: true }),
+    photoStorage: await createBrowserPhotoStorage(storageNames.photoDirectoryName),
+    pdfExporter: createBrowserPdfExporter(),
+    DateTimePicker: BrowserDateTimePicker,
+    HtmlPreview: BrowserHtmlPreview,
+  };
+}

@@ -1,0 +1,27 @@
+import { Platform } from 'react-native';
+
+import { createDeviceServices, DEFAULT_STORAGE_NAMES } from '../src/services/createDeviceServices';
+import { createBrowserServices } from './browser/createBrowserServices';
+import { seedDemoFamily } from './demo/seedDemoFamily';
+import { createMemoryReminderScheduler } from './memoryReminderScheduler';
+
+const DEMO_STORAGE_NAMES = {
+  databaseName: 'varde-demo.db',
+  settingsKey: 'varde-demo.settings',
+  photoDirectoryName: 'demo-photos',
+};
+
+const createServices = Platform.OS === 'web' ? createBrowserServices : createDeviceServices;
+
+/** The demo has its own storage and schedules no notifications, so it never touches real data. */
+export async function createDevServices({ isDemo }) {
+  if (!isDemo) {
+    return createServices(DEFAULT_STORAGE_NAMES);
+  }
+  const services = {
+    ...(await createServices(DEMO_STORAGE_NAMES)),
+    reminderScheduler: createMemoryReminderScheduler({ isInitiallyGranted: true }),
+  };
+  await seedDemoFamily(services);
+  return services;
+}
