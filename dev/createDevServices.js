@@ -1,8 +1,10 @@
+import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
 import { createDeviceServices, DEFAULT_STORAGE_NAMES } from '../src/services/createDeviceServices';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { seedDemoFamily } from './demo/seedDemoFamily';
+import { createExpoGoPdfExporter } from './expoGoPdfExporter';
 import { createMemoryReminderScheduler } from './memoryReminderScheduler';
 
 const DEMO_STORAGE_NAMES = {
@@ -11,7 +13,15 @@ const DEMO_STORAGE_NAMES = {
   photoDirectoryName: 'demo-photos',
 };
 
-const createServices = Platform.OS === 'web' ? createBrowserServices : createDeviceServices;
+async function createServices(storageNames) {
+  if (Platform.OS === 'web') {
+    return createBrowserServices(storageNames);
+  }
+  if (Platform.OS === 'android' && isRunningInExpoGo()) {
+    return { ...createDeviceServices(storageNames), pdfExporter: createExpoGoPdfExporter() };
+  }
+  return createDeviceServices(storageNames);
+}
 
 /** The demo has its own storage and schedules no notifications, so it never touches real data. */
 export async function createDevServices({ isDemo }) {

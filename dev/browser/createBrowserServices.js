@@ -12,12 +12,21 @@ function setColorScheme(theme) {
 
 /** The database, ids, settings and photo picker are the device adapters, which run in a browser. */
 export async function createBrowserServices(storageNames) {
+  const deviceServices = createDeviceServices(storageNames);
+  const { photoPicker } = deviceServices;
+
   return {
-    ...createDeviceServices(storageNames),
+    ...deviceServices,
     setColorScheme,
     openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
     // Otherwise every reload would look like a withdrawn permission.
     reminderScheduler: createMemoryReminderScheduler({ isInitiallyGranted: true }),
+    photoPicker: {
+      ...photoPicker,
+      // The browser's file chooser has no selection limit.
+      pickFromLibrary: async (maxCount) =>
+        (await photoPicker.pickFromLibrary(maxCount)).slice(0, maxCount),
+    },
     photoStorage: await createBrowserPhotoStorage(storageNames.photoDirectoryName),
     pdfExporter: createBrowserPdfExporter(),
     DateTimePicker: BrowserDateTimePicker,

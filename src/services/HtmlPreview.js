@@ -2,6 +2,8 @@ import { WebView } from 'react-native-webview';
 
 // WebView passes a URL outside the whitelist to the system browser instead of blocking it.
 const ALL_ORIGINS = ['*'];
+// On iOS, WebView warns when this prop's identity changes between renders.
+const NO_DATA_DETECTORS = ['none'];
 
 function isInlineDocument(request) {
   return request.url === 'about:blank';
@@ -17,7 +19,7 @@ export function HtmlPreview({ html, accessibilityLabel, style }) {
       javaScriptEnabled={false}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={isInlineDocument}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DATA_DETECTORS}
       allowsLinkPreview={false}
       textZoom={100}
       incognito

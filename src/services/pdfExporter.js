@@ -8,7 +8,7 @@ import { addPageRule } from './addPageRule';
 import { deleteIfExists } from './deleteIfExists';
 
 /** The output directory of expo-print, inside the cache. */
-const EXPORT_DIRECTORY_NAME = 'Print';
+export const EXPORT_DIRECTORY_NAME = 'Print';
 
 const PAGE_SIZE = { width: PDF_PAGE_WIDTH_PT, height: PDF_PAGE_HEIGHT_PT };
 const PAGE_MARGINS = {
@@ -18,7 +18,8 @@ const PAGE_MARGINS = {
   left: PDF_MARGIN_PT,
 };
 
-function getPrintOptions(html) {
+/** The printable area is 687 x 1016 CSS px on Android, and 644 x 952 CSS px on iOS. */
+export function getPrintOptions(html) {
   if (Platform.OS === 'ios') {
     return { ...PAGE_SIZE, html, margins: PAGE_MARGINS };
   }

@@ -23,8 +23,7 @@ export function createPhotoPicker() {
         orderedSelection: true,
         selectionLimit: maxCount,
       });
-      // Android devices without the system photo picker ignore selectionLimit.
-      return getAssetUris(result).slice(0, maxCount);
+      return getAssetUris(result);
     },
 
     async requestCameraPermission() {

@@ -22,6 +22,11 @@ async function upsertChannel() {
   }
 }
 
+/** On Android 13 and later, `granted` ignores whether notifications are enabled; `status` does not. */
+function isGranted(permission) {
+  return permission.status === Notifications.PermissionStatus.GRANTED;
+}
+
 /** Calls `listener(id)` once for each tap, including the tap that launched the app. */
 function subscribeToTaps(listener) {
   let lastDeliveryKey = null;
@@ -70,15 +75,11 @@ export function createReminderScheduler() {
     async requestPermission() {
       // Android 13 and later show the prompt only after a channel exists.
       await upsertChannel();
-      const { granted } = await Notifications.requestPermissionsAsync();
-      return granted;
+      return isGranted(await Notifications.requestPermissionsAsync());
     },
 
     /** Never shows a prompt. */
-    async hasPermission() {
-      const { granted } = await Notifications.getPermissionsAsync();
-      return granted;
-    },
+    hasPermission: async () => isGranted(await Notifications.getPermissionsAsync()),
 
     dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
 

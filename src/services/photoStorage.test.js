@@ -1,0 +1,113 @@
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import { createFakeFile } from '../../test/fakeFile';
+import { encodeJpeg } from './encodeJpeg';
+import { createPhotoStorage } from './photoStorage';
+
+jest.mock('./encodeJpeg');
+jest.mock('expo-image', () => ({
+  Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+}));
+
+const SOURCE_URI = 'file:///mock/cache/ImagePicker/source.heic';
+const ENCODED_URI = 'file:///mock/cache/ImageManipulator/encoded.jpg';
+const PHOTO_URI = 'file:///mock/document/photos/nora/1.jpg';
+const SIBLING_PHOTO_URI = 'file:///mock/document/photos/emil/2.jpg';
+
+const photoStorage = createPhotoStorage('photos');
+
+function listExisting(uris) {
+  return uris.filter((uri) => new File(uri).exists);
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await photoStorage.deleteAll();
+  encodeJpeg.mockImplementation(async () => {
+    return { uri: createFakeFile(ENCODED_URI, 'JPEG').uri, width: 1536, height: 2048 };
+  });
+});
+
+describe('savePhoto', () => {
+  it('moves the encoded JPEG into a new directory', async () => {
+    await photoStorage.savePhoto(SOURCE_URI, 'nora/1.jpg', 2048);
+
+    expect(encodeJpeg).toHaveBeenCalledWith(SOURCE_URI, 2048);
+    expect(listExisting([ENCODED_URI, PHOTO_URI])).toEqual([PHOTO_URI]);
+  });
+
+  it('resolves to the stored size', async () => {
+    const size = await photoStorage.savePhoto(SOURCE_URI, 'nora/1.jpg', 2048);
+
+    expect(size).toEqual({ width: 1536, height: 2048 });
+  });
+
+  it('never overwrites a stored photo', async () => {
+    const storedFile = createFakeFile(PHOTO_URI, 'original');
+
+    await expect(photoStorage.savePhoto(SOURCE_URI, 'nora/1.jpg', 2048)).rejects.toThrow();
+
+    expect(await storedFile.text()).toBe('original');
+  });
+
+  it('leaves no temporary file when the move fails', async () => {
+    jest.spyOn(File.prototype, 'move').mockRejectedValueOnce(new Error('No space left'));
+
+    await expect(photoStorage.savePhoto(SOURCE_URI, 'nora/1.jpg', 2048)).rejects.toThrow();
+
+    expect(listExisting([ENCODED_URI, PHOTO_URI])).toEqual([]);
+  });
+});
+
+describe('readPhotoBase64', () => {
+  it('resolves to a scaled copy', async () => {
+    createFakeFile(PHOTO_URI);
+
+    expect(await photoStorage.readPhotoBase64('nora/1.jpg', 1000)).toBe('SlBFRw==');
+    expect(encodeJpeg).toHaveBeenCalledWith(PHOTO_URI, 1000);
+  });
+
+  it('leaves no temporary file', async () => {
+    createFakeFile(PHOTO_URI);
+
+    await photoStorage.readPhotoBase64('nora/1.jpg', 1000);
+
+    expect(listExisting([ENCODED_URI, PHOTO_URI])).toEqual([PHOTO_URI]);
+  });
+
+  it('resolves to null for a missing file', async () => {
+    expect(await photoStorage.readPhotoBase64('nora/1.jpg', 1000)).toBeNull();
+  });
+});
+
+describe.each([
+  ['deleteSource', SOURCE_URI, [ENCODED_URI, PHOTO_URI, SIBLING_PHOTO_URI]],
+  ['deleteFile', 'nora/1.jpg', [SOURCE_URI, ENCODED_URI, SIBLING_PHOTO_URI]],
+  ['deleteDirectory', 'nora', [SOURCE_URI, ENCODED_URI, SIBLING_PHOTO_URI]],
+  ['deleteAll', undefined, [SOURCE_URI, ENCODED_URI]],
+  ['clearCaches', undefined, [PHOTO_URI, SIBLING_PHOTO_URI]],
+])('%s', (methodName, target, expectedRemainingUris) => {
+  const allUris = [SOURCE_URI, ENCODED_URI, PHOTO_URI, SIBLING_PHOTO_URI];
+
+  it('deletes its target and nothing else', async () => {
+    allUris.forEach((uri) => createFakeFile(uri));
+
+    await photoStorage[methodName](target);
+
+    expect(listExisting(allUris)).toEqual(expectedRemainingUris);
+  });
+
+  it('succeeds when its target is already deleted', async () => {
+    await photoStorage[methodName](target);
+
+    await expect(photoStorage[methodName](target)).resolves.toBeUndefined();
+  });
+});
+
+it('clears both caches of expo-image', async () => {
+  await photoStorage.clearCaches();
+
+  expect(Image.clearMemoryCache).toHaveBeenCalledTimes(1);
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+});
