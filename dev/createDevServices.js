@@ -1,7 +1,7 @@
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
-import { createDeviceServices, DEFAULT_STORAGE_NAMES } from '../src/services/createDeviceServices';
+import { DEFAULT_STORAGE_NAMES } from '../src/services/storageNames';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { seedDemoFamily } from './demo/seedDemoFamily';
 import { createExpoGoPdfExporter } from './expoGoPdfExporter';
@@ -17,6 +17,8 @@ async function createServices(storageNames) {
   if (Platform.OS === 'web') {
     return createBrowserServices(storageNames);
   }
+  // Loaded only on a phone, because importing expo-notifications in a browser prints a warning.
+  const { createDeviceServices } = require('../src/services/createDeviceServices');
   if (Platform.OS === 'android' && isRunningInExpoGo()) {
     return { ...createDeviceServices(storageNames), pdfExporter: createExpoGoPdfExporter() };
   }

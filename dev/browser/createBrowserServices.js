@@ -1,4 +1,8 @@
-import { createDeviceServices } from '../../src/services/createDeviceServices';
+import { randomUUID } from 'expo-crypto';
+
+import { openDatabaseFile } from '../../src/services/openDatabaseFile';
+import { createPhotoPicker } from '../../src/services/photoPicker';
+import { createSettingsStorage } from '../../src/services/settingsStorage';
 import { createMemoryReminderScheduler } from '../memoryReminderScheduler';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserHtmlPreview } from './BrowserHtmlPreview';
@@ -11,14 +15,15 @@ function setColorScheme(theme) {
 }
 
 /** The database, ids, settings and photo picker are the device adapters, which run in a browser. */
-export async function createBrowserServices(storageNames) {
-  const deviceServices = createDeviceServices(storageNames);
-  const { photoPicker } = deviceServices;
+export async function createBrowserServices({ databaseName, settingsKey, photoDirectoryName }) {
+  const photoPicker = createPhotoPicker();
 
   return {
-    ...deviceServices,
+    openDatabase: () => openDatabaseFile(databaseName),
+    createId: () => randomUUID(),
     setColorScheme,
     openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+    settingsStorage: createSettingsStorage(settingsKey),
     // Otherwise every reload would look like a withdrawn permission.
     reminderScheduler: createMemoryReminderScheduler({ isInitiallyGranted: true }),
     photoPicker: {
@@ -27,7 +32,7 @@ export async function createBrowserServices(storageNames) {
       pickFromLibrary: async (maxCount) =>
         (await photoPicker.pickFromLibrary(maxCount)).slice(0, maxCount),
     },
-    photoStorage: await createBrowserPhotoStorage(storageNames.photoDirectoryName),
+    photoStorage: await createBrowserPhotoStorage(photoDirectoryName),
     pdfExporter: createBrowserPdfExporter(),
     DateTimePicker: BrowserDateTimePicker,
     HtmlPreview: BrowserHtmlPreview,

@@ -1,21 +1,15 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { Appearance, Linking } from 'react-native';
 
 import { HtmlPreview } from './HtmlPreview';
+import { openDatabaseFile } from './openDatabaseFile';
 import { createPdfExporter } from './pdfExporter';
 import { createPhotoPicker } from './photoPicker';
 import { createPhotoStorage } from './photoStorage';
 import { createReminderScheduler } from './reminderScheduler';
 import { createSettingsStorage } from './settingsStorage';
-
-/** Installed apps hold their data under these names. Changing one orphans that data. */
-export const DEFAULT_STORAGE_NAMES = {
-  databaseName: 'varde.db',
-  settingsKey: 'varde.settings',
-  photoDirectoryName: 'photos',
-};
+import { DEFAULT_STORAGE_NAMES } from './storageNames';
 
 /** Returns the `services` prop of App, backed by the phone's native modules. */
 export function createDeviceServices({
@@ -24,8 +18,7 @@ export function createDeviceServices({
   photoDirectoryName,
 } = DEFAULT_STORAGE_NAMES) {
   return {
-    // On Android, a cached connection can be invalid after the JavaScript runtime restarts.
-    openDatabase: () => openDatabaseAsync(databaseName, { useNewConnection: true }),
+    openDatabase: () => openDatabaseFile(databaseName),
     createId: () => randomUUID(),
     setColorScheme: (theme) =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
