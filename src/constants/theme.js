@@ -12,7 +12,7 @@ export const SWATCHES = {
   purple: '#B3A6EE',
 };
 
-export const ON_SWATCH_COLOR = COLORS.light.text;
+export const ON_SWATCH_COLOR = COLORS.light.onSwatch;
 export const HIGHLIGHT_COLOR = COLORS.light.surface;
 
 /** The accent whose text and tint colours stand for a swatch. */
@@ -46,6 +46,7 @@ export const TYPOGRAPHY = {
 };
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
-export const RADIUS = { field: 12, button: 16, card: 20, pill: 999 };
+export const RADIUS = { field: 12, button: 16, card: 20, overlay: 28, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
 export const MOTION_DURATION_MS = 200;
+export const MAX_FONT_SCALE = 2;

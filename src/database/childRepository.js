@@ -1,3 +1,5 @@
+import { toCalendarDate } from '../utils/calendarDate';
+
 export function listChildren(database) {
   return database.getAll('SELECT * FROM children ORDER BY createdAt, id');
 }
@@ -28,4 +30,22 @@ export async function deleteChild(database, childId) {
 
 export async function deleteAllChildren(database) {
   await database.run('DELETE FROM children');
+}
+
+/** Returns the date of the child's earliest record of any kind, or null if there is none. */
+export async function getEarliestRecordDate(database, childId) {
+  const rows = await database.getAll(
+    `SELECT min(date) AS date, NULL AS instant FROM growthEntries WHERE childId = ?1
+     UNION ALL SELECT min(date), NULL FROM diaryEntries WHERE childId = ?1
+     UNION ALL SELECT min(date), NULL FROM skillObservations WHERE childId = ?1
+     UNION ALL SELECT min(doneDate), NULL FROM checkupRecords WHERE childId = ?1
+     UNION ALL SELECT NULL, min(appointmentAt) FROM checkupRecords WHERE childId = ?1
+     UNION ALL SELECT NULL, min(start) FROM sleepLogs WHERE childId = ?1
+     UNION ALL SELECT NULL, min(start) FROM feedLogs WHERE childId = ?1`,
+    [childId],
+  );
+  const dates = rows.map(({ date, instant }) =>
+    instant === null ? date : toCalendarDate(instant),
+  );
+  return dates.filter(Boolean).sort()[0] ?? null;
 }

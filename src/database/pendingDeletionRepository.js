@@ -1,4 +1,4 @@
-/** Call inside the transaction that deletes the rows. `kind` is 'photoFile', 'child' or 'allData'. */
+/** Call inside the transaction that deletes the rows. `kind` is 'photoFile', 'child' or 'settings'. */
 export async function insertPendingDeletion(database, { kind, target = '' }) {
   await database.run(
     'INSERT INTO pendingDeletions (kind, target) VALUES (?, ?) ON CONFLICT DO NOTHING',

@@ -12,3 +12,12 @@ export function foldText(text) {
 export function trimToNull(text) {
   return text.trim() || null;
 }
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinWithDot(parts) {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -113,9 +113,9 @@ export const initialMigration = `
   ) STRICT;
 
   -- Work outside the database that a committed deletion still has to do.
-  -- target is a photo path for 'photoFile', a child id for 'child', and empty for 'allData'.
+  -- target is a photo path for 'photoFile', a child id for 'child', and empty for 'settings'.
   CREATE TABLE pendingDeletions (
-    kind TEXT NOT NULL CHECK (kind IN ('photoFile', 'child', 'allData')),
+    kind TEXT NOT NULL CHECK (kind IN ('photoFile', 'child', 'settings')),
     target TEXT NOT NULL,
     PRIMARY KEY (kind, target)
   ) STRICT;
