@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { appActivated, todayChanged } from '../store/todaySlice';
+import { addCalendarDays, toCalendarDate, toInstant } from '../utils/calendarDate';
+
+/** Dispatches `appActivated` on start and foreground, and keeps today's date current. */
+export function useAppLifecycle() {
+  const dispatch = useDispatch();
+
+  useEffect(() => {
+    let midnightTimeout;
+
+    function refreshToday() {
+      const today = toCalendarDate(Date.now());
+      dispatch(todayChanged(today));
+      clearTimeout(midnightTimeout);
+      midnightTimeout = setTimeout(refreshToday, toInstant(addCalendarDays(today, 1)) - Date.now());
+    }
+
+    function handleActivation() {
+      refreshToday();
+      dispatch(appActivated());
+    }
+
+    handleActivation();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        handleActivation();
+      }
+    });
+
+    return () => {
+      clearTimeout(midnightTimeout);
+      subscription.remove();
+    };
+  }, [dispatch]);
+}

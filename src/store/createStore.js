@@ -1,0 +1,29 @@
+import { combineSlices, configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+
+import { applyLocale } from '../i18n/applyLocale';
+import { api } from './api';
+import { selectSettings, settingsChanged, settingsSlice } from './settingsSlice';
+import { appActivated, todaySlice } from './todaySlice';
+
+/** `dependencies` is the services plus `database`; thunks, endpoints and listeners receive it. */
+export function createStore(dependencies, settings) {
+  const listeners = createListenerMiddleware({ extra: dependencies });
+  listeners.startListening({
+    matcher: isAnyOf(settingsChanged, appActivated),
+    effect: (action, { getState }) => applyLocale(selectSettings(getState()).locale),
+  });
+
+  return configureStore({
+    reducer: combineSlices(api, settingsSlice, todaySlice),
+    preloadedState: { settings },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both development checks traverse every cached row on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+}

@@ -1,0 +1,20 @@
+import { connectDatabase } from '../database/connectDatabase';
+import { applyLocale } from '../i18n/applyLocale';
+import { childApi } from './childEndpoints';
+import { completePendingDeletions } from './completePendingDeletions';
+import { createStore } from './createStore';
+import { readSettings } from './settingsSlice';
+
+/** Opens storage and returns a store that holds what the first screen needs. */
+export async function loadStore(services) {
+  const dependencies = { ...services, database: await connectDatabase(services.openDatabase) };
+  // An interrupted "Delete all data" may still have to clear the settings, so this runs first.
+  await completePendingDeletions(dependencies);
+
+  const settings = await readSettings(services.settingsStorage);
+  applyLocale(settings.locale);
+
+  const store = createStore(dependencies, settings);
+  await store.dispatch(childApi.endpoints.getChildren.initiate(undefined, { subscribe: false }));
+  return store;
+}
