@@ -1,1 +1,6 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: {
+    production: { plugins: ['react-native-paper/babel'] },
+  },
+};

@@ -1,0 +1,68 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { OverlayHost } from './src/components/overlay/OverlayHost';
+import { SnackbarProvider } from './src/components/SnackbarProvider';
+import { ThemeProvider } from './src/components/ThemeProvider';
+import { ServicesContext } from './src/context/ServicesContext';
+import { NewerSchemaError } from './src/database/migrate';
+import { useAppLifecycle } from './src/hooks/useAppLifecycle';
+import { useSettings } from './src/hooks/useSettings';
+import { useStartup } from './src/hooks/useStartup';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { FailureScreen } from './src/screens/startup/FailureScreen';
+import { logError } from './src/utils/logError';
+
+// The first screen hides the splash screen.
+preventAutoHideAsync();
+
+function CrashScreen({ resetErrorBoundary }) {
+  return <FailureScreen reason="crash" onRetry={resetErrorBoundary} />;
+}
+
+function StartedApp() {
+  const { theme } = useSettings();
+  useAppLifecycle();
+
+  return (
+    <ThemeProvider themeSetting={theme}>
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => logError('Render', error)}>
+        <OverlayHost>
+          <SnackbarProvider>
+            <AppNavigator />
+          </SnackbarProvider>
+        </OverlayHost>
+      </ErrorBoundary>
+    </ThemeProvider>
+  );
+}
+
+/** `services` holds every device capability; see src/services/createDeviceServices.js. */
+export function App({ services }) {
+  const { store, failure, retry } = useStartup(services);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          {store && (
+            <StoreProvider store={store}>
+              <StartedApp />
+            </StoreProvider>
+          )}
+          {failure && (
+            <ThemeProvider themeSetting={failure.theme}>
+              <FailureScreen
+                reason={failure.error instanceof NewerSchemaError ? 'newerData' : 'startup'}
+                onRetry={retry}
+              />
+            </ThemeProvider>
+          )}
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

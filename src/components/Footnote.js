@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../constants/theme';
+import { AppText } from './AppText';
+
+/** Small print on the gradient, below a card. */
+export function Footnote({ text }) {
+  return (
+    <AppText variant="label" color="textMuted" style={styles.text}>
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,67 @@
+import { StatusBar } from 'expo-status-bar';
+import { useLayoutEffect, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import {
+  configureFonts,
+  DefaultTheme,
+  ThemeProvider as PaperThemeProvider,
+} from 'react-native-paper';
+
+import { COLORS, FONTS } from '../constants/theme';
+import { useServices } from '../context/ServicesContext';
+import { ThemeContext } from '../context/ThemeContext';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+
+const PAPER_FONTS = configureFonts({
+  config: { fontFamily: FONTS.extraBold, fontWeight: 'normal', letterSpacing: 0 },
+});
+
+function createPaperTheme({ colors, colorScheme, isMotionReduced }) {
+  return {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    fonts: PAPER_FONTS,
+    animation: { scale: isMotionReduced ? 0 : 1 },
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      surface: colors.surface,
+      onSurface: colors.text,
+      surfaceVariant: colors.primaryTint,
+      onSurfaceVariant: colors.textMuted,
+      outline: colors.outline,
+      outlineVariant: colors.divider,
+      backdrop: colors.scrim,
+      inverseSurface: colors.snackbar,
+      inverseOnSurface: colors.onSnackbar,
+      inversePrimary: colors.snackbarAction,
+    },
+  };
+}
+
+/** `themeSetting` is 'system', 'light' or 'dark'. */
+export function ThemeProvider({ themeSetting, children }) {
+  const { setColorScheme } = useServices();
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = themeSetting === 'system' ? systemColorScheme : themeSetting;
+  const isMotionReduced = useReducedMotion();
+
+  // Native pickers and the keyboard follow this override.
+  useLayoutEffect(() => {
+    setColorScheme(themeSetting);
+  }, [setColorScheme, themeSetting]);
+
+  const theme = useMemo(
+    () => ({ colors: COLORS[colorScheme], colorScheme, isMotionReduced }),
+    [colorScheme, isMotionReduced],
+  );
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '../overlay/ConfirmDialog';
+
+/** Asks before a screen with `hasChanges` closes, unless `isSaved()` is true by then. */
+export function DiscardGuard({ hasChanges, isSaved, onDiscard }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isSaved()) {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+    }
+  });
+
+  async function discardChanges() {
+    await onDiscard?.();
+    navigation.dispatch(blockedAction);
+  }
+
+  if (!blockedAction) {
+    return null;
+  }
+  return (
+    <ConfirmDialog
+      icon="pencil-off-outline"
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      onConfirm={discardChanges}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

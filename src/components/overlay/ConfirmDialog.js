@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ErrorText } from '../ErrorText';
+import { IconBadge } from '../IconBadge';
+import { Dialog } from './Dialog';
+
+/** Asks before a destructive action. It closes when `onConfirm` resolves and stays if it rejects. */
+export function ConfirmDialog({
+  title,
+  message,
+  icon = 'trash-can-outline',
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const { runAction, isPending, hasFailed } = useGuardedAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  const cancel = () => !isPending && onClose();
+
+  return (
+    <Dialog label={title} onClose={cancel}>
+      <View style={styles.content}>
+        <View style={styles.icon}>
+          <IconBadge icon={icon} accent="error" size={56} />
+        </View>
+        <AppText role="heading" variant="headline" align="center">
+          {title}
+        </AppText>
+        <AppText color="textMuted" align="center" style={styles.message}>
+          {message}
+        </AppText>
+        {hasFailed && <ErrorText message={t('errors.actionFailed')} />}
+        <Button accent="error" label={confirmLabel} isBusy={isPending} onPress={runAction} />
+        <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={cancel} />
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.md },
+  icon: { alignItems: 'center', marginBottom: SPACING.xs },
+  message: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,60 @@
+import { useContext, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { MOTION_DURATION_MS, SPACING } from '../../constants/theme';
+import { RegisterOverlayContext } from '../../context/OverlayContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useEntranceAnimation } from '../../hooks/useEntranceAnimation';
+
+const MAX_HEIGHT_RATIO = 0.86;
+
+/**
+ * A modal panel that is open while mounted. The backdrop and Android's back button call `onClose`.
+ * `children` render in a portal: use navigation and snackbar hooks in the component that mounts it.
+ */
+export function Overlay({ label, onClose, layoutStyle, panelStyle, children }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const registerOverlay = useContext(RegisterOverlayContext);
+  const progress = useEntranceAnimation(MOTION_DURATION_MS);
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SPACING.xl, 0] });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    return registerOverlay();
+  }, [registerOverlay]);
+
+  return (
+    <Portal>
+      <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t('common.dismiss')}
+          style={layoutStyle}
+          contentContainerStyle={styles.container}
+        >
+          <Animated.View
+            role="dialog"
+            aria-label={label}
+            style={[
+              styles.panel,
+              { maxHeight, backgroundColor: colors.surface, transform: [{ translateY }] },
+              panelStyle,
+            ]}
+          >
+            <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+          </Animated.View>
+        </Modal>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { shadowColor: 'transparent' },
+  panel: { overflow: 'hidden' },
+});

@@ -1,0 +1,2 @@
+/** Screen components by route name. */
+export const LOG_SCREENS = {};
