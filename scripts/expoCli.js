@@ -30,4 +30,4 @@ function createTemporaryDirectory() {
   return directory;
 }
 
-module.exports = { PROJECT_DIRECTORY, createTemporaryDirectory, runExpo };
+module.exports = { OFFLINE_ENVIRONMENT, PROJECT_DIRECTORY, createTemporaryDirectory, runExpo };

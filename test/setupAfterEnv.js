@@ -5,7 +5,10 @@ import { logError } from '../src/utils/logError';
 // Tests of failure paths assert on this mock instead of printing.
 jest.mock('../src/utils/logError');
 
-beforeEach(() => logError.mockClear());
+beforeEach(() => {
+  jest.setSystemTime(new Date('2027-01-08T12:00'));
+  logError.mockClear();
+});
 
 failOnConsole({
   // The stack navigator takes a deprecated path only because Jest reports React Native version 1000.

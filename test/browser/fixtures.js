@@ -1,0 +1,41 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { AppDriver } from './AppDriver';
+import { captureScreenshot } from './captureScreenshot';
+
+export { expect };
+
+export const test = baseTest.extend({
+  babyName: ['Nora', { option: true }],
+  safeAreaInsets: [{ top: 47, bottom: 26 }, { option: true }],
+  textScale: [1, { option: true }],
+
+  /** An AppDriver. The test fails if the page throws or logs an error. */
+  async app({ page, locale, babyName, safeAreaInsets }, provideFixture) {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+
+    const errorMessages = [];
+    page.on('pageerror', (error) => errorMessages.push(error.message));
+    page.on('console', (message) => {
+      // Failures that the app handles go through logError, whose messages have this form.
+      if (message.type() === 'error' && !/^[\w ]+ failed /.test(message.text())) {
+        errorMessages.push(message.text());
+      }
+    });
+    await provideFixture(new AppDriver(page, { language: locale.slice(0, 2), babyName }));
+    expect(errorMessages).toEqual([]);
+  },
+
+  /** `captureScreen(name, { isFullHeight })` writes screenshots/<variant>/<name>.png. */
+  async captureScreen({ page, textScale }, provideFixture, testInfo) {
+    const variant = testInfo.project.name.replace('screenshots-', '');
+    await provideFixture((name, options) =>
+      captureScreenshot(page, {
+        path: `screenshots/${variant}/${name}.png`,
+        textScale,
+        ...options,
+      }),
+    );
+  },
+});
