@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '../../components/Screen';
+import { SegmentedCard } from '../../components/SegmentedCard';
+import { TabHeader } from '../../components/TabHeader';
+import { SPACING } from '../../constants/theme';
+
+const SEGMENT_ICONS = {
+  sleep: 'weather-night',
+  food: 'baby-bottle-outline',
+  growth: 'chart-bell-curve-cumulative',
+};
+
+export function LogScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const segment = route.params?.segment ?? 'sleep';
+  const segments = Object.entries(SEGMENT_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    accent: value,
+    label: t(`log.segments.${value}`),
+  }));
+
+  return (
+    <Screen isScrollable={false} header={<TabHeader title={t('tabs.log')} />}>
+      <View style={styles.segments}>
+        <SegmentedCard
+          segments={segments}
+          value={segment}
+          onChange={(value) => navigation.setParams({ segment: value })}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});
