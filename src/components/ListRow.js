@@ -6,15 +6,17 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /**
- * `leading`, `value` and `trailingIcon` are part of the pressable area. `control` is a separate
- * control after it, because a screen reader cannot reach one button inside another.
+ * Everything but `control` is part of the pressable area. `control` is a separate control
+ * after it, because a screen reader cannot reach one button inside another.
  */
 export function ListRow({
   leading,
   title,
+  titleVariant = 'bodyStrong',
   titleColor,
   subtitle,
   value,
+  trailing,
   trailingIcon,
   trailingIconColor = 'textMuted',
   control,
@@ -30,7 +32,7 @@ export function ListRow({
         {leading}
         <View style={styles.textColumns}>
           <View style={styles.mainColumn}>
-            <AppText variant="bodyStrong" color={titleColor}>
+            <AppText variant={titleVariant} color={titleColor}>
               {title}
             </AppText>
             {Boolean(subtitle) && (
@@ -42,6 +44,7 @@ export function ListRow({
           </View>
           {Boolean(value) && <AppText color="textMuted">{value}</AppText>}
         </View>
+        {trailing}
         {trailingIcon && <Icon name={trailingIcon} color={trailingIconColor} />}
       </Container>
       {control}

@@ -28,10 +28,6 @@ export async function deleteChild(database, childId) {
   await database.run('DELETE FROM children WHERE id = ?', [childId]);
 }
 
-export async function deleteAllChildren(database) {
-  await database.run('DELETE FROM children');
-}
-
 /** Returns the date of the child's earliest record of any kind, or null if there is none. */
 export async function getEarliestRecordDate(database, childId) {
   const rows = await database.getAll(

@@ -2,6 +2,7 @@ import { object, string } from 'yup';
 
 import { MONTHS_PER_YEAR } from '../constants/time';
 import { addCalendarMonths, countDaysBetween } from '../utils/calendarDate';
+import { foldText } from '../utils/text';
 import { MAX_DAYS_EARLY, MIN_DAYS_EARLY } from './correctedAge';
 import { createTextSchema } from './fieldSchemas';
 
@@ -10,7 +11,7 @@ export const SEXES = ['girl', 'boy', 'unstated'];
 const MAX_NAME_LENGTH = 40;
 const MAX_AGE_YEARS = 6;
 
-export function getMinBirthDate(today) {
+function getMinBirthDate(today) {
   return addCalendarMonths(today, -MAX_AGE_YEARS * MONTHS_PER_YEAR);
 }
 
@@ -56,5 +57,15 @@ export function createChildSchema({ today, storedBirthDate, earliestRecordDate }
     expectedBirthDate: expectedBirthDateSchema,
     sex: string().oneOf(SEXES).required(),
     color: string().nullable(),
+  });
+}
+
+export function createDeleteChildSchema(childName) {
+  return object({
+    typedName: string().test(
+      'matchesName',
+      'deletion.nameMismatch',
+      (typedName) => foldText(typedName) === foldText(childName),
+    ),
   });
 }

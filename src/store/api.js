@@ -15,6 +15,7 @@ export const api = createApi({
     'DiaryEntry',
     'DiaryDraft',
     'CheckupRecord',
+    'ReminderPermission',
   ],
   endpoints: () => ({}),
 });

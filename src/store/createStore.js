@@ -2,6 +2,7 @@ import { combineSlices, configureStore, createListenerMiddleware, isAnyOf } from
 
 import { applyLocale } from '../i18n/applyLocale';
 import { api } from './api';
+import { recheckReminderPermission } from './reminderEndpoints';
 import { selectSettings, settingsChanged, settingsSlice } from './settingsSlice';
 import { appActivated, todaySlice } from './todaySlice';
 
@@ -11,6 +12,10 @@ export function createStore(dependencies, settings) {
   listeners.startListening({
     matcher: isAnyOf(settingsChanged, appActivated),
     effect: (action, { getState }) => applyLocale(selectSettings(getState()).locale),
+  });
+  listeners.startListening({
+    actionCreator: appActivated,
+    effect: (action, { dispatch }) => dispatch(recheckReminderPermission()),
   });
 
   return configureStore({
