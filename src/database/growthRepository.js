@@ -1,0 +1,58 @@
+import { MEASURE_DEFINITIONS } from '../domain/growthMeasures';
+
+const LATEST_FIRST = 'ORDER BY date DESC, createdAt DESC, id DESC';
+
+/** Returns every entry of a child, oldest first. */
+export function listGrowthEntries(database, childId) {
+  return database.getAll(
+    'SELECT * FROM growthEntries WHERE childId = ? ORDER BY date, createdAt, id',
+    [childId],
+  );
+}
+
+/** Returns at most `limit` entries, latest first, that follow `lastRow` (null for the first page). */
+export function listGrowthEntryPage(database, { childId, lastRow, limit }) {
+  if (!lastRow) {
+    return database.getAll(
+      `SELECT * FROM growthEntries WHERE childId = ? ${LATEST_FIRST} LIMIT ?`,
+      [childId, limit],
+    );
+  }
+  return database.getAll(
+    `SELECT * FROM growthEntries
+     WHERE childId = ? AND (date, createdAt, id) < (?, ?, ?) ${LATEST_FIRST} LIMIT ?`,
+    [childId, lastRow.date, lastRow.createdAt, lastRow.id, limit],
+  );
+}
+
+/** Returns `{ date, value }` of the latest entry that has a value for `measure`, or null. */
+export function getLatestGrowthValue(database, childId, measure) {
+  const { fieldName } = MEASURE_DEFINITIONS[measure];
+  return database.getFirst(
+    `SELECT date, ${fieldName} AS value FROM growthEntries
+     WHERE childId = ? AND ${fieldName} IS NOT NULL ${LATEST_FIRST} LIMIT 1`,
+    [childId],
+  );
+}
+
+export function getGrowthEntry(database, growthEntryId) {
+  return database.getFirst('SELECT * FROM growthEntries WHERE id = ?', [growthEntryId]);
+}
+
+export async function upsertGrowthEntry(database, entry) {
+  const { id, childId, date, weightKg, lengthCm, headCm, createdAt } = entry;
+  await database.run(
+    `INSERT INTO growthEntries (id, childId, date, weightKg, lengthCm, headCm, createdAt)
+     VALUES (?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET
+       date = excluded.date,
+       weightKg = excluded.weightKg,
+       lengthCm = excluded.lengthCm,
+       headCm = excluded.headCm`,
+    [id, childId, date, weightKg, lengthCm, headCm, createdAt],
+  );
+}
+
+export async function deleteGrowthEntry(database, growthEntryId) {
+  await database.run('DELETE FROM growthEntries WHERE id = ?', [growthEntryId]);
+}
