@@ -1,5 +1,6 @@
 import { connectDatabase } from '../database/connectDatabase';
 import { applyLocale } from '../i18n/applyLocale';
+import { logError } from '../utils/logError';
 import { childApi } from './childEndpoints';
 import { completePendingDeletions } from './completePendingDeletions';
 import { createStore } from './createStore';
@@ -10,6 +11,8 @@ export async function loadStore(services) {
   const dependencies = { ...services, database: await connectDatabase(services.openDatabase) };
   // An interrupted "Delete all data" may still have to clear the settings, so this runs first.
   await completePendingDeletions(dependencies);
+  // The app that received a shared PDF may read it late, so exports stay until the next start.
+  services.pdfExporter.deleteExports().catch((error) => logError('deleteExports', error));
 
   const settings = await readSettings(services.settingsStorage);
   applyLocale(settings.locale);

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../overlay/ConfirmDialog';
 
-/** Asks before a screen with `hasChanges` closes, unless `isSaved()` is true by then. */
-export function DiscardGuard({ hasChanges, isSaved, onDiscard }) {
+/**
+ * Asks before a screen with `hasChanges` closes, unless `isSaved()` is true by then.
+ * With `onKeepDraft`, it also offers to leave without discarding.
+ */
+export function DiscardGuard({ hasChanges, isSaved, onDiscard, onKeepDraft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -23,6 +26,11 @@ export function DiscardGuard({ hasChanges, isSaved, onDiscard }) {
     navigation.dispatch(blockedAction);
   }
 
+  async function keepDraft() {
+    await onKeepDraft();
+    navigation.dispatch(blockedAction);
+  }
+
   if (!blockedAction) {
     return null;
   }
@@ -33,6 +41,7 @@ export function DiscardGuard({ hasChanges, isSaved, onDiscard }) {
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
+      alternative={onKeepDraft && { label: t('discard.keepDraft'), onPress: keepDraft }}
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
     />

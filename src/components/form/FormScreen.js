@@ -28,6 +28,7 @@ export function FormScreen({
   onSubmit,
   onSaved,
   onDiscard,
+  onKeepDraft,
   children,
 }) {
   const { t } = useTranslation();
@@ -74,6 +75,7 @@ export function FormScreen({
         hasChanges={hasChanges}
         isSaved={() => isSavedRef.current}
         onDiscard={onDiscard}
+        onKeepDraft={onKeepDraft}
       />
     </FormProvider>
   );

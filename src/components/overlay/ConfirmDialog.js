@@ -9,19 +9,23 @@ import { ErrorText } from '../ErrorText';
 import { IconBadge } from '../IconBadge';
 import { Dialog } from './Dialog';
 
-/** Asks before a destructive action. It closes when `onConfirm` resolves and stays if it rejects. */
+/**
+ * Asks before a destructive action. It closes when `onConfirm` resolves and stays if it rejects.
+ * The optional `alternative`, `{ label, onPress }`, is a non-destructive action that does the same.
+ */
 export function ConfirmDialog({
   title,
   message,
   icon = 'trash-can-outline',
   confirmLabel,
   cancelLabel,
+  alternative,
   onConfirm,
   onClose,
 }) {
   const { t } = useTranslation();
-  const { runAction, isPending, hasFailed } = useGuardedAction(async () => {
-    await onConfirm();
+  const { runAction, isPending, hasFailed } = useGuardedAction(async (action) => {
+    await action();
     onClose();
   });
   const cancel = () => !isPending && onClose();
@@ -39,7 +43,16 @@ export function ConfirmDialog({
           {message}
         </AppText>
         {hasFailed && <ErrorText message={t('errors.actionFailed')} />}
-        <Button accent="error" label={confirmLabel} isBusy={isPending} onPress={runAction} />
+        {alternative && (
+          <Button label={alternative.label} onPress={() => runAction(alternative.onPress)} />
+        )}
+        <Button
+          variant={alternative ? 'tonal' : 'filled'}
+          accent="error"
+          label={confirmLabel}
+          isBusy={isPending}
+          onPress={() => runAction(onConfirm)}
+        />
         <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={cancel} />
       </View>
     </Dialog>

@@ -63,6 +63,12 @@ export const initialMigration = `
     CHECK (coalesce(weightKg, lengthCm, headCm) IS NOT NULL)
   ) STRICT;
   CREATE INDEX growthEntriesByDate ON growthEntries (childId, date, createdAt, id);
+  CREATE INDEX growthWeightsByDate ON growthEntries (childId, date, createdAt, id)
+    WHERE weightKg IS NOT NULL;
+  CREATE INDEX growthLengthsByDate ON growthEntries (childId, date, createdAt, id)
+    WHERE lengthCm IS NOT NULL;
+  CREATE INDEX growthHeadsByDate ON growthEntries (childId, date, createdAt, id)
+    WHERE headCm IS NOT NULL;
 
   CREATE TABLE diaryEntries (
     id TEXT PRIMARY KEY,
@@ -92,13 +98,12 @@ export const initialMigration = `
   CREATE INDEX diaryPhotosByEntry ON diaryPhotos (entryId, sortIndex);
 
   CREATE TABLE diaryDrafts (
+    -- No foreign key: the draft of a new entry holds the id that the entry gets when it is saved.
+    entryId TEXT PRIMARY KEY,
     childId TEXT NOT NULL REFERENCES children ON DELETE CASCADE,
-    -- NULL for the draft of a new entry.
-    entryId TEXT UNIQUE REFERENCES diaryEntries ON DELETE CASCADE,
     content TEXT NOT NULL CHECK (json_valid(content)),
     updatedAt INTEGER NOT NULL
   ) STRICT;
-  CREATE UNIQUE INDEX newEntryDrafts ON diaryDrafts (childId) WHERE entryId IS NULL;
 
   CREATE TABLE checkupRecords (
     childId TEXT NOT NULL REFERENCES children ON DELETE CASCADE,
