@@ -1,0 +1,26 @@
+import { toCalendarDate } from '../utils/calendarDate';
+import { groupAdjacent } from '../utils/groupAdjacent';
+
+/** Returns `{ 'YYYY-MM-DD': { feedCount, durationMin, amountMl } }`, by the day of each start. */
+export function sumFeedsByDay(feedLogs) {
+  const totalsByDay = {};
+  for (const { start, durationMin, amountMl } of feedLogs) {
+    const date = toCalendarDate(start);
+    totalsByDay[date] ??= { feedCount: 0, durationMin: 0, amountMl: 0 };
+    totalsByDay[date].feedCount += 1;
+    totalsByDay[date].durationMin += durationMin ?? 0;
+    totalsByDay[date].amountMl += amountMl ?? 0;
+  }
+  return totalsByDay;
+}
+
+/** Groups pages of `{ rows, totalsByDay }` into `{ date, rows, totals }`, newest first. */
+export function groupFeedPagesByDay(pages) {
+  const totalsByDay = Object.assign({}, ...pages.map((page) => page.totalsByDay));
+  const feedLogs = pages.flatMap((page) => page.rows);
+  return groupAdjacent(feedLogs, ({ start }) => toCalendarDate(start)).map(({ key, items }) => ({
+    date: key,
+    rows: items,
+    totals: totalsByDay[key],
+  }));
+}

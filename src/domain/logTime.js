@@ -1,0 +1,22 @@
+import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../constants/time';
+
+const MAX_ELAPSED_MINUTES = 24 * MINUTES_PER_HOUR;
+
+/** Uses arithmetic, because Date's setters move an instant out of the repeated hour of DST. */
+export function floorToMinute(instant) {
+  return instant - (instant % MS_PER_MINUTE);
+}
+
+/** Ignores seconds, so the result agrees with the two displayed clock times. */
+export function countMinutesBetween(start, end) {
+  return (floorToMinute(end) - floorToMinute(start)) / MS_PER_MINUTE;
+}
+
+/** Returns the minutes since `instant`, at least 0, or null if it is absent or 24 hours old. */
+export function getElapsedMinutes(instant, now) {
+  if (!instant) {
+    return null;
+  }
+  const minutes = Math.max(0, countMinutesBetween(instant, now));
+  return minutes < MAX_ELAPSED_MINUTES ? minutes : null;
+}

@@ -1,0 +1,100 @@
+import { MS_PER_MINUTE } from '../constants/time';
+import { addCalendarDays, toCalendarDate, toInstant } from '../utils/calendarDate';
+import { groupAdjacent } from '../utils/groupAdjacent';
+import { countMinutesBetween } from './logTime';
+import { getSleepInterval } from './sleepLog';
+
+function sumNumbers(numbers) {
+  return numbers.reduce((total, number) => total + number, 0);
+}
+
+function listSleepIntervals(sleepLogs, now) {
+  return sleepLogs
+    .map((sleepLog) => getSleepInterval(sleepLog, now))
+    .filter(Boolean)
+    .sort((first, second) => first.start - second.start);
+}
+
+function mergeIntervals(sortedIntervals) {
+  const mergedIntervals = [];
+  for (const { start, end } of sortedIntervals) {
+    const previous = mergedIntervals.at(-1);
+    if (previous && start <= previous.end) {
+      previous.end = Math.max(previous.end, end);
+    } else {
+      mergedIntervals.push({ start, end });
+    }
+  }
+  return mergedIntervals;
+}
+
+function splitAtMidnight({ start, end }) {
+  const date = toCalendarDate(start);
+  const midnight = toInstant(addCalendarDays(date, 1));
+  if (end <= midnight) {
+    return [{ date, start, end }];
+  }
+  return [{ date, start, end: midnight }, ...splitAtMidnight({ start: midnight, end })];
+}
+
+/** Returns the union of `sleepLogs` as ascending `{ date, start, end }`, each within one day. */
+export function listDailySleepIntervals(sleepLogs, now) {
+  return mergeIntervals(listSleepIntervals(sleepLogs, now)).flatMap(splitAtMidnight);
+}
+
+/** Returns `{ 'YYYY-MM-DD': minutes }`, split at local midnight, with overlaps counted once. */
+export function sumSleepMinutesByDay(sleepLogs, now) {
+  const days = groupAdjacent(listDailySleepIntervals(sleepLogs, now), ({ date }) => date);
+  return Object.fromEntries(
+    days.map(({ key: date, items: intervals }) => {
+      const durationMs = sumNumbers(intervals.map(({ start, end }) => end - start));
+      return [date, Math.round(durationMs / MS_PER_MINUTE)];
+    }),
+  );
+}
+
+/** Today is unfinished and would lower the average, so it counts only if no other day has sleep. */
+function calculateDailyAverage(minutesByDay, today) {
+  const { [today]: todayMinutes = null, ...finishedDays } = minutesByDay;
+  const totals = Object.values(finishedDays);
+  return totals.length > 0 ? Math.round(sumNumbers(totals) / totals.length) : todayMinutes;
+}
+
+/**
+ * Summarizes the days from `startDate` to `endDate` inclusive. Days without sleep are left out of
+ * `minutesByDay` and of the average. `averageMinutes` and `longestMinutes` are null without sleep.
+ */
+export function summarizeSleep(sleepLogs, { startDate, endDate, now }) {
+  const isInRange = (date) => date >= startDate && date <= endDate;
+  const minutesByDay = Object.fromEntries(
+    Object.entries(sumSleepMinutesByDay(sleepLogs, now)).filter(([date]) => isInRange(date)),
+  );
+  const durations = listSleepIntervals(sleepLogs, now)
+    .filter((interval) => splitAtMidnight(interval).some(({ date }) => isInRange(date)))
+    .map(({ start, end }) => countMinutesBetween(start, end));
+
+  return {
+    minutesByDay,
+    averageMinutes: calculateDailyAverage(minutesByDay, toCalendarDate(now)),
+    longestMinutes: durations.length > 0 ? Math.max(...durations) : null,
+  };
+}
+
+/**
+ * Groups pages of `{ rows, rangeLogs }` into `{ date, rows, rangeLogs }`, newest first. A row goes
+ * under its start day. The day on which it ends is listed even without rows, since it has a total.
+ */
+export function groupSleepPagesByDay(pages) {
+  const daysByDate = {};
+  for (const { rows, rangeLogs } of pages) {
+    for (const row of rows) {
+      const startDate = toCalendarDate(row.start);
+      // `end` is exclusive: a sleep that ends at midnight adds nothing to the next day.
+      const endDate = row.end ? toCalendarDate(row.end - 1) : startDate;
+      daysByDate[endDate] ??= { date: endDate, rows: [], rangeLogs };
+      daysByDate[startDate] ??= { date: startDate, rows: [], rangeLogs };
+      daysByDate[startDate].rows.push(row);
+    }
+  }
+  return Object.values(daysByDate).sort((first, second) => (first.date < second.date ? 1 : -1));
+}
