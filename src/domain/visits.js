@@ -68,6 +68,13 @@ export function buildVisits(child, records) {
     .map((content) => buildVisit(child, content, records));
 }
 
+/** Returns the item with the id `checkupId`, and the visit that holds it. */
+export function findVisitItem(visits, checkupId) {
+  const hasId = ({ id }) => id === checkupId;
+  const visit = visits.find(({ items }) => items.some(hasId));
+  return { visit, item: visit.items.find(hasId) };
+}
+
 export function isOpen(item) {
   return item.state === 'open';
 }

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ROUTES } from '../../constants/routes';
+import { SPACING } from '../../constants/theme';
+import { canEditDoseAppointment, exceedsAgeLimit, getVaccine } from '../../domain/vaccination';
+import { useToday } from '../../hooks/useToday';
+import { formatItemSubtitle } from '../../i18n/formatVisit';
+import { localizeText } from '../../i18n/i18n';
+import { AppText } from '../AppText';
+import { IconBadge } from '../IconBadge';
+import { ListRow } from '../ListRow';
+import { AgeLimitNotice } from './AgeLimitNotice';
+import { AppointmentButton } from './AppointmentButton';
+import { ItemCheckbox } from './ItemCheckbox';
+
+const VACCINE_ROUTE_ICONS = { oral: 'eyedropper', injection: 'needle' };
+
+function ItemBadge({ item }) {
+  if (item.kind === 'checkup') {
+    return <IconBadge icon="stethoscope" />;
+  }
+  return <IconBadge icon={VACCINE_ROUTE_ICONS[getVaccine(item).route]} accent="growth" />;
+}
+
+/** A check-up or a dose. The row opens the completion form, and its checkbox ticks it. */
+export function ItemRow({ child, visit, item }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const isDose = item.kind === 'vaccine';
+  const title = isDose ? localizeText(item.label) : t('health.kinds.checkup');
+  const subtitle = formatItemSubtitle(item, today);
+
+  function openForm() {
+    navigation.navigate(ROUTES.checkupForm, { childId: child.id, checkupId: item.id });
+  }
+
+  return (
+    <View>
+      <ListRow
+        aria-label={[title, subtitle, item.note].filter(Boolean).join(', ')}
+        leading={<ItemBadge item={item} />}
+        title={title}
+        subtitle={subtitle}
+        control={<ItemCheckbox child={child} visit={visit} item={item} />}
+        onPress={openForm}
+      >
+        {item.note !== null && (
+          <AppText variant="label" numberOfLines={3}>
+            {item.note}
+          </AppText>
+        )}
+      </ListRow>
+      {exceedsAgeLimit(item, today) && (
+        <View style={styles.attachment}>
+          <AgeLimitNotice dose={item} />
+        </View>
+      )}
+      {isDose && canEditDoseAppointment(visit, item, today) && (
+        <AppointmentButton child={child} item={item} style={styles.attachment} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  attachment: { marginBottom: SPACING.md },
+});

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCheckupActions } from '../../hooks/useCheckupActions';
+import { Button } from '../Button';
+
+export function VisitDoneButton({ child, visit }) {
+  const { t } = useTranslation();
+  const { markVisitDone } = useCheckupActions(child);
+
+  return (
+    <Button
+      variant="tonal"
+      accent="growth"
+      icon="check-all"
+      label={t('health.markVisitDone')}
+      onPress={() => markVisitDone(visit)}
+    />
+  );
+}

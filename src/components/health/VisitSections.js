@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { groupVisits, listLeftoverDoses } from '../../domain/visitSections';
+import { useToday } from '../../hooks/useToday';
+import { listVisitFacts } from '../../i18n/formatVisit';
+import { joinWithDot } from '../../utils/text';
+import { EmptyState } from '../EmptyState';
+import { ListCard } from '../ListCard';
+import { ReminderOffer } from '../reminders/ReminderOffer';
+import { SectionHeading } from '../SectionHeading';
+import { DoneVisitCard } from './DoneVisitCard';
+import { EarlierVisits } from './EarlierVisits';
+import { IllnessNotice } from './IllnessNotice';
+import { LeftoverDosesCard } from './LeftoverDosesCard';
+import { NextVisitCard } from './NextVisitCard';
+import { ProgrammeNotes } from './ProgrammeNotes';
+import { RecentVisitCard } from './RecentVisitCard';
+import { RepeatTapGuard } from './RepeatTapGuard';
+import { SchoolBagIllustration } from './SchoolBagIllustration';
+import { QuestionsRow, VisitSummaryRow } from './VisitLinkRows';
+import { VisitRow } from './VisitRow';
+
+/** The content of the Health centre tab. */
+export function VisitSections({ child, visits }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { recent, withLeftoverDoses, doneToday, next, earlier, later } = groupVisits(visits, today);
+  const removableRowCount = recent.length + withLeftoverDoses.flatMap(listLeftoverDoses).length;
+
+  return (
+    <RepeatTapGuard layoutKey={removableRowCount} style={styles.column}>
+      {recent.map((visit) => (
+        <RecentVisitCard key={visit.id} child={child} visit={visit} />
+      ))}
+      {withLeftoverDoses.map((visit) => (
+        <LeftoverDosesCard key={visit.id} child={child} visit={visit} />
+      ))}
+      {doneToday.map((visit) => (
+        <DoneVisitCard key={visit.id} child={child} visit={visit} />
+      ))}
+      {next ? (
+        <NextVisitCard key={next.id} child={child} visit={next} />
+      ) : (
+        <EmptyState
+          illustration={<SchoolBagIllustration />}
+          title={t('health.finished.title')}
+          message={t('health.finished.message')}
+        />
+      )}
+      {next && <ReminderOffer />}
+      <ListCard>
+        {next && <QuestionsRow child={child} visit={next} maxLineCount={2} />}
+        <VisitSummaryRow child={child} visit={next} />
+      </ListCard>
+      {earlier.length > 0 && <EarlierVisits child={child} visits={earlier} />}
+      {later.length > 0 && <LaterVisits child={child} visits={later} />}
+      <IllnessNotice />
+      <ProgrammeNotes child={child} />
+    </RepeatTapGuard>
+  );
+}
+
+function LaterVisits({ child, visits }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <SectionHeading title={t('health.later')} />
+      <ListCard>
+        {visits.map((visit) => (
+          <VisitRow
+            key={visit.id}
+            child={child}
+            visit={visit}
+            accent="sleep"
+            detail={joinWithDot(listVisitFacts(visit))}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: SPACING.md },
+});

@@ -1,0 +1,72 @@
+/** A change is `{ checkupId, ...fields }` and names only the record fields that it replaces. */
+import { trimToNull } from '../utils/text';
+import { getMaxRecordDate } from './fieldSchemas';
+import { isAfterLastDate } from './vaccination';
+import { isOpen } from './visits';
+
+/** Returns the date of `item`, or the latest date that a record may have if that is earlier. */
+export function getRecordDate(child, item, today) {
+  const maxDate = getMaxRecordDate({ birthDate: child.birthDate, today });
+  return item.date < maxDate ? item.date : maxDate;
+}
+
+/** A leftover dose without an appointment may have been given at its visit or on any day since. */
+export function isDoneDateAmbiguous(visit, item, today) {
+  return (
+    item.kind === 'vaccine' && !isOpen(visit) && item.appointmentAt === null && item.date < today
+  );
+}
+
+export function buildDoneChange(item, doneDate) {
+  return { checkupId: item.id, doneDate, isSkipped: false };
+}
+
+export function buildSkipChange(item) {
+  return { checkupId: item.id, doneDate: null, isSkipped: true };
+}
+
+export function buildReopenChange(item) {
+  return { checkupId: item.id, doneDate: null, isSkipped: false };
+}
+
+/**
+ * Marks the open items of `visit` as done. A dose stays open if it is booked for another day, or if
+ * its last date had passed by then.
+ */
+export function buildVisitDoneChanges(child, visit, today) {
+  const doneDate = getRecordDate(child, visit, today);
+  return visit.items
+    .filter((item) => isOpen(item) && item.date === visit.date && !isAfterLastDate(item, doneDate))
+    .map((item) => buildDoneChange(item, doneDate));
+}
+
+export function canMarkVisitDone(child, visit, today) {
+  return buildVisitDoneChanges(child, visit, today).length > 0;
+}
+
+/** Returns the changes that revert `changes`. `items` holds the state from before them. */
+export function buildUndoChanges(items, changes) {
+  return changes.map(({ checkupId }) => {
+    const { doneDate, state } = items.find(({ id }) => id === checkupId);
+    return { checkupId, doneDate, isSkipped: state === 'skipped' };
+  });
+}
+
+/** Returns the doses that follow when the done date of `item` is corrected. */
+export function listDosesGivenWith(visit, item) {
+  const isDoneCheckup = item.kind === 'checkup' && item.state === 'done';
+  return isDoneCheckup ? visit.doses.filter((dose) => dose.doneDate === item.doneDate) : [];
+}
+
+/** Converts the values of the completion form for `item` to changes. */
+export function buildCompletionChanges(visit, item, { state, doneDate, note }) {
+  const noteField = { note: trimToNull(note) };
+  if (state !== 'done') {
+    const change = state === 'skipped' ? buildSkipChange(item) : buildReopenChange(item);
+    return [{ ...change, ...noteField }];
+  }
+  return [
+    { ...buildDoneChange(item, doneDate), ...noteField },
+    ...listDosesGivenWith(visit, item).map((dose) => buildDoneChange(dose, doneDate)),
+  ];
+}

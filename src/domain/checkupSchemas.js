@@ -1,0 +1,38 @@
+import { number, object, string } from 'yup';
+
+import { addCalendarDays, toInstant } from '../utils/calendarDate';
+import { createRecordDateSchema, createTextSchema, noteSchema } from './fieldSchemas';
+
+export const ITEM_STATES = ['open', 'done', 'skipped'];
+
+const MAX_QUESTIONS_LENGTH = 2000;
+const INITIAL_APPOINTMENT_HOUR = 10;
+
+export function createCompletionSchema({ birthDate, today, storedDate }) {
+  return object({
+    state: string().oneOf(ITEM_STATES).required(),
+    doneDate: string().when('state', {
+      is: 'done',
+      then: () => createRecordDateSchema({ birthDate, today, storedDate }),
+    }),
+    note: noteSchema,
+  });
+}
+
+/** Returns the instant on which the appointment form opens. A past estimate becomes tomorrow. */
+export function getInitialAppointment(item, today) {
+  const date = item.date < today ? addCalendarDays(today, 1) : item.date;
+  return item.appointmentAt ?? toInstant(date, INITIAL_APPOINTMENT_HOUR);
+}
+
+export function createAppointmentSchema(birthDate) {
+  return object({
+    appointmentAt: number().required().min(toInstant(birthDate), 'errors.dateBeforeBirth'),
+  });
+}
+
+export function createQuestionsSchema() {
+  return object({
+    questionsText: createTextSchema(MAX_QUESTIONS_LENGTH, 'health.questions.tooLong'),
+  });
+}

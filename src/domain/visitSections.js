@@ -1,0 +1,43 @@
+import { addCalendarDays } from '../utils/calendarDate';
+import { findNextVisit, isOpen, listPendingAttendances, sortByDate } from './visits';
+
+const RECENT_VISIT_DAYS = 30;
+const UPCOMING_VISIT_DAYS = 7;
+
+/** Returns the doses that are still open although the check-up is done or skipped. */
+export function listLeftoverDoses(visit) {
+  return isOpen(visit) ? [] : visit.doses.filter(isOpen);
+}
+
+function getSectionName(visit, today) {
+  if (visit.date > today) {
+    return 'later';
+  }
+  if (listLeftoverDoses(visit).length > 0) {
+    return 'withLeftoverDoses';
+  }
+  if (isOpen(visit) && visit.date >= addCalendarDays(today, -RECENT_VISIT_DAYS)) {
+    return 'recent';
+  }
+  return visit.doneDate === today ? 'doneToday' : 'earlier';
+}
+
+/** Puts each visit in exactly one section. `next` is a visit or null; the others are lists by date. */
+export function groupVisits(visits, today) {
+  const next = findNextVisit(visits, today);
+  const sections = { recent: [], withLeftoverDoses: [], doneToday: [], earlier: [], later: [] };
+  for (const visit of sortByDate(visits)) {
+    if (visit !== next) {
+      sections[getSectionName(visit, today)].push(visit);
+    }
+  }
+  return { ...sections, next };
+}
+
+/** Returns the first pending attendance from `today` to 7 days ahead, or null. */
+export function findUpcomingAttendance(visits, today) {
+  const endDate = addCalendarDays(today, UPCOMING_VISIT_DAYS);
+  return (
+    listPendingAttendances(visits).find(({ date }) => today <= date && date <= endDate) ?? null
+  );
+}
