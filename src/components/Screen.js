@@ -15,18 +15,21 @@ export function Screen({ header, footer, isScrollable = true, children }) {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // Scrolling content passes under the home indicator and carries the inset itself.
+  const contentInset = isScrollable && !footer ? bottomInset : 0;
+  const paddingBottom = bottomInset - contentInset;
 
   return (
     <Background>
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-bottomInset}
+        keyboardVerticalOffset={-paddingBottom}
         style={styles.fill}
       >
-        <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+        <View style={[styles.fill, { paddingTop: insets.top, paddingBottom }]}>
           {header}
           {isScrollable ? (
-            <ScrollArea>{children}</ScrollArea>
+            <ScrollArea bottomInset={contentInset}>{children}</ScrollArea>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}

@@ -6,7 +6,7 @@ import { ScrollToViewContext } from '../context/ScrollContext';
 import { useTheme } from '../context/ThemeContext';
 
 /** A scrolling column of cards. */
-export function ScrollArea({ children }) {
+export function ScrollArea({ bottomInset, children }) {
   const { isMotionReduced } = useTheme();
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
@@ -23,7 +23,7 @@ export function ScrollArea({ children }) {
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[styles.container, { paddingBottom: bottomInset }]}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>

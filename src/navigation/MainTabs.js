@@ -3,10 +3,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Celebration } from '../components/timeline/Celebration';
 import { TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
+import { useReminderTaps } from './useReminderTaps';
 
 const Tab = createBottomTabNavigator();
 
-export function MainTabs() {
+export function MainTabs({ navigation }) {
+  useReminderTaps(navigation);
+
   return (
     <>
       <Tab.Navigator

@@ -3,6 +3,7 @@ import { combineSlices, configureStore, createListenerMiddleware, isAnyOf } from
 import { applyLocale } from '../i18n/applyLocale';
 import { api } from './api';
 import { recheckReminderPermission } from './reminderEndpoints';
+import { createReminderListener } from './reminderListener';
 import { selectSettings, settingsChanged, settingsSlice } from './settingsSlice';
 import { appActivated, todaySlice } from './todaySlice';
 
@@ -17,6 +18,7 @@ export function createStore(dependencies, settings) {
     actionCreator: appActivated,
     effect: (action, { dispatch }) => dispatch(recheckReminderPermission()),
   });
+  listeners.startListening(createReminderListener());
 
   return configureStore({
     reducer: combineSlices(api, settingsSlice, todaySlice),

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
@@ -10,11 +11,7 @@ import { useEntranceAnimation } from '../../hooks/useEntranceAnimation';
 
 const MAX_HEIGHT_RATIO = 0.86;
 
-/**
- * A modal panel that is open while mounted. The backdrop and Android's back button call `onClose`.
- * `children` render in a portal: use navigation and snackbar hooks in the component that mounts it.
- */
-export function Overlay({ label, onClose, layoutStyle, panelStyle, children }) {
+function OverlayPanel({ label, onClose, layoutStyle, panelStyle, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
@@ -52,6 +49,15 @@ export function Overlay({ label, onClose, layoutStyle, panelStyle, children }) {
       </Animated.View>
     </Portal>
   );
+}
+
+/**
+ * A modal panel that is open while mounted. The backdrop and Android's back button call `onClose`.
+ * `children` render in a portal: use navigation and snackbar hooks in the component that mounts it.
+ */
+export function Overlay(props) {
+  // A tapped reminder can open another screen while the overlay's own screen stays mounted.
+  return useIsFocused() ? <OverlayPanel {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

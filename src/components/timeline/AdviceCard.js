@@ -11,7 +11,7 @@ import { Icon } from '../Icon';
 import { TextLink } from '../TextLink';
 
 /** "When to seek advice": outlined and without accent colour, unlike the other sections. */
-export function AdviceCard({ adviceLines }) {
+export function AdviceCard({ intro, adviceLines }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -26,7 +26,7 @@ export function AdviceCard({ adviceLines }) {
           {t('milestone.seekAdvice')}
         </AppText>
       </View>
-      <AppText>{t('milestone.adviceIntro')}</AppText>
+      <AppText>{intro ?? t('milestone.adviceIntro')}</AppText>
       <BulletList items={adviceLines} />
       <TextLink
         hasChevron

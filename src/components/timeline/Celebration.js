@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ROUTES } from '../../constants/routes';
@@ -14,7 +14,6 @@ import { CelebrationDialog } from './CelebrationDialog';
 /** Shows the active child's latest milestone once, over the tabs and never over a form. */
 export function Celebration() {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const child = useActiveChild();
   const today = useToday();
   const { currentData: celebratedIds, isFetching } = useGetCelebratedMilestoneIdsQuery(child.id);
@@ -36,7 +35,7 @@ export function Celebration() {
     navigation.navigate(ROUTES.milestone, { childId: child.id, milestoneId });
   }
 
-  if (!isDue || !isFocused || dismissedKey === celebrationKey) {
+  if (!isDue || dismissedKey === celebrationKey) {
     return null;
   }
   return (
