@@ -30,6 +30,8 @@ export function createFakePhotoStorage(sourceSizesByUri) {
       return size;
     },
 
+    readPhotoSize: async (path) => sizesByPath.get(path) ?? null,
+
     /** The result decodes to text such as "child-1/photo-1.jpg 1000x750". */
     async readPhotoBase64(path, maxSidePx) {
       if (!sizesByPath.has(path)) {

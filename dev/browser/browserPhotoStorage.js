@@ -50,6 +50,14 @@ export async function createBrowserPhotoStorage(photoDirectoryName) {
       return { width: canvas.width, height: canvas.height };
     },
 
+    async readPhotoSize(path) {
+      if (!urisByPath.has(path)) {
+        return null;
+      }
+      const { width, height } = await drawToCanvas(urisByPath.get(path), Infinity);
+      return { width, height };
+    },
+
     async readPhotoBase64(path, maxSidePx) {
       if (!urisByPath.has(path)) {
         return null;

@@ -14,7 +14,7 @@ export const ROUTES = {
   milestone: 'Milestone', // { childId, milestoneId }
   urgentHelp: 'UrgentHelp',
   sleepForm: 'SleepForm', // { childId, sleepLogId? }
-  feedForm: 'FeedForm', // { childId, feedLogId? }
+  feedForm: 'FeedForm', // { childId, feedLogId?, kind? }
   growthForm: 'GrowthForm', // { childId, growthEntryId?, date? }
   growthChart: 'GrowthChart', // { childId, measure? }
   diaryEntry: 'DiaryEntry', // { childId, entryId }

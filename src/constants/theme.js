@@ -32,6 +32,7 @@ export const FONTS = {
 };
 
 export const TYPOGRAPHY = {
+  numeral: { fontFamily: FONTS.extraBold, fontSize: 40 },
   display: { fontFamily: FONTS.extraBold, fontSize: 28, lineHeight: 36 },
   title: { fontFamily: FONTS.extraBold, fontSize: 24, lineHeight: 32 },
   headline: { fontFamily: FONTS.extraBold, fontSize: 20, lineHeight: 27 },

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { ImageManipulator } from 'expo-image-manipulator';
 
 import { deleteIfExists } from './deleteIfExists';
 import { encodeJpeg } from './encodeJpeg';
@@ -28,6 +29,23 @@ export function createPhotoStorage(photoDirectoryName) {
         return { width, height };
       } finally {
         deleteIfExists(new File(uri));
+      }
+    },
+
+    /** Resolves to the pixel size of a stored photo, or to null if `path` does not exist. */
+    async readPhotoSize(path) {
+      const file = getFile(path);
+      if (!file.exists) {
+        return null;
+      }
+      const context = ImageManipulator.manipulate(file.uri);
+      let image;
+      try {
+        image = await context.renderAsync();
+        return { width: image.width, height: image.height };
+      } finally {
+        image?.release();
+        context.release();
       }
     },
 

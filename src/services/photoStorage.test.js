@@ -9,6 +9,11 @@ jest.mock('./encodeJpeg');
 jest.mock('expo-image', () => ({
   Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
 }));
+jest.mock('expo-image-manipulator', () => {
+  const image = { width: 1536, height: 2048, release: jest.fn() };
+  const context = { renderAsync: async () => image, release: jest.fn() };
+  return { ImageManipulator: { manipulate: () => context } };
+});
 
 const SOURCE_URI = 'file:///mock/cache/ImagePicker/source.heic';
 const ENCODED_URI = 'file:///mock/cache/ImageManipulator/encoded.jpg';
@@ -57,6 +62,18 @@ describe('savePhoto', () => {
     await expect(photoStorage.savePhoto(SOURCE_URI, 'nora/1.jpg', 2048)).rejects.toThrow();
 
     expect(listExisting([ENCODED_URI, PHOTO_URI])).toEqual([]);
+  });
+});
+
+describe('readPhotoSize', () => {
+  it('resolves to the size of the decoded file', async () => {
+    createFakeFile(PHOTO_URI);
+
+    expect(await photoStorage.readPhotoSize('nora/1.jpg')).toEqual({ width: 1536, height: 2048 });
+  });
+
+  it('resolves to null for a missing file', async () => {
+    expect(await photoStorage.readPhotoSize('nora/1.jpg')).toBeNull();
   });
 });
 
