@@ -35,6 +35,15 @@ export function getLatestGrowthValue(database, childId, measure) {
   );
 }
 
+/** Returns the result of `getLatestGrowthValue` by measure. */
+export async function getLatestGrowthValues(database, childId) {
+  return {
+    weight: await getLatestGrowthValue(database, childId, 'weight'),
+    length: await getLatestGrowthValue(database, childId, 'length'),
+    head: await getLatestGrowthValue(database, childId, 'head'),
+  };
+}
+
 export function getGrowthEntry(database, growthEntryId) {
   return database.getFirst('SELECT * FROM growthEntries WHERE id = ?', [growthEntryId]);
 }

@@ -2,7 +2,6 @@ import { object, string } from 'yup';
 
 import { parseDecimal } from '../utils/parseDecimal';
 import { createRecordDateSchema } from './fieldSchemas';
-import { MEASURES } from './growthMeasures';
 import { parseMeasurement } from './parseMeasurement';
 
 function createMeasurementSchema(measure) {
@@ -13,29 +12,30 @@ function createMeasurementSchema(measure) {
 }
 
 function hasAnyMeasurement(_, { parent }) {
-  return MEASURES.some((measure) => parseDecimal(parent[measure]) !== null);
+  return [parent.weightText, parent.lengthText, parent.headText].some(
+    (text) => parseDecimal(text) !== null,
+  );
 }
 
-/** The form's values are `date` and the typed text of `weight`, `length` and `head`. */
 export function createGrowthSchema({ birthDate, today, storedDate }) {
   return object({
     date: createRecordDateSchema({ birthDate, today, storedDate }),
-    weight: createMeasurementSchema('weight').test(
+    weightText: createMeasurementSchema('weight').test(
       'anyMeasurement',
       'growth.errors.measurementRequired',
       hasAnyMeasurement,
     ),
-    length: createMeasurementSchema('length'),
-    head: createMeasurementSchema('head'),
+    lengthText: createMeasurementSchema('length'),
+    headText: createMeasurementSchema('head'),
   });
 }
 
 /** Converts valid form values to the properties of a growth entry. */
-export function parseGrowthValues({ date, weight, length, head }) {
+export function parseGrowthValues({ date, weightText, lengthText, headText }) {
   return {
     date,
-    weightKg: parseMeasurement('weight', weight).value,
-    lengthCm: parseMeasurement('length', length).value,
-    headCm: parseMeasurement('head', head).value,
+    weightKg: parseMeasurement('weight', weightText).value,
+    lengthCm: parseMeasurement('length', lengthText).value,
+    headCm: parseMeasurement('head', headText).value,
   };
 }

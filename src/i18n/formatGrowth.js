@@ -1,6 +1,7 @@
+import { isGrowthCorrected } from '../domain/correctedAge';
 import { getMeasureTermId } from '../domain/growthMeasurements';
 import { MEASURE_DEFINITIONS } from '../domain/growthMeasures';
-import { formatAge } from './formatAge';
+import { formatAge, formatCorrectedAge } from './formatAge';
 import { formatNumber } from './formatNumber';
 import { i18n } from './i18n';
 
@@ -36,7 +37,12 @@ export function formatPercentileLabel(percentile) {
   return i18n.t('growth.percentileValue', { percentile: formatPercentile(percentile) });
 }
 
-/** "At birth", or the age from birth on `date`. */
-export function formatMeasurementAge(child, date) {
-  return date === child.birthDate ? i18n.t('growth.atBirth') : formatAge(child.birthDate, date);
+/** "At birth" or the age on `date`, with corrected age on a second line where it applies. */
+export function formatMeasurementAges(child, date) {
+  const age =
+    date === child.birthDate ? i18n.t('growth.atBirth') : formatAge(child.birthDate, date);
+  if (!isGrowthCorrected(child, date)) {
+    return age;
+  }
+  return `${age}\n${formatCorrectedAge(child.expectedBirthDate, date)}`;
 }

@@ -2,6 +2,7 @@ import {
   deleteGrowthEntry,
   getGrowthEntry,
   getLatestGrowthValue,
+  getLatestGrowthValues,
   listGrowthEntries,
   listGrowthEntryPage,
   upsertGrowthEntry,
@@ -11,10 +12,12 @@ import { KEYSET_PAGING, PAGE_SIZE } from './paging';
 
 const growthApi = api.injectEndpoints({
   endpoints: (build) => ({
+    /** The first page carries the overview, so both load, fail and retry together. */
     getGrowthEntryPages: build.infiniteQuery({
       infiniteQueryOptions: KEYSET_PAGING,
       queryFn: createQueryFn(async ({ queryArg: childId, pageParam }, { database }) => ({
         rows: await listGrowthEntryPage(database, { childId, ...pageParam, limit: PAGE_SIZE }),
+        latestValues: pageParam.lastRow ? null : await getLatestGrowthValues(database, childId),
       })),
       providesTags: ['GrowthEntry'],
     }),
@@ -22,13 +25,10 @@ const growthApi = api.injectEndpoints({
       queryFn: createQueryFn((childId, { database }) => listGrowthEntries(database, childId)),
       providesTags: ['GrowthEntry'],
     }),
-    /** Returns `{ date, value }` or null for each measure. */
-    getLatestGrowthValues: build.query({
-      queryFn: createQueryFn(async (childId, { database }) => ({
-        weight: await getLatestGrowthValue(database, childId, 'weight'),
-        length: await getLatestGrowthValue(database, childId, 'length'),
-        head: await getLatestGrowthValue(database, childId, 'head'),
-      })),
+    getLatestWeight: build.query({
+      queryFn: createQueryFn((childId, { database }) =>
+        getLatestGrowthValue(database, childId, 'weight'),
+      ),
       providesTags: ['GrowthEntry'],
     }),
     getGrowthEntry: build.query({
@@ -53,7 +53,7 @@ const growthApi = api.injectEndpoints({
 export const {
   useGetGrowthEntryPagesInfiniteQuery,
   useGetGrowthEntriesQuery,
-  useGetLatestGrowthValuesQuery,
+  useGetLatestWeightQuery,
   useGetGrowthEntryQuery,
   useSaveGrowthEntryMutation,
   useDeleteGrowthEntryMutation,

@@ -11,3 +11,10 @@ export function buildGrowthEntry(overrides) {
     ...overrides,
   };
 }
+
+/** Returns an entry for each item of `overridesList`, with distinct ids in creation order. */
+export function buildGrowthEntries(overridesList) {
+  return overridesList.map((overrides, index) =>
+    buildGrowthEntry({ id: `growth-${index + 1}`, createdAt: index + 1, ...overrides }),
+  );
+}

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { GrowthSegment } from '../../components/growth/GrowthSegment';
 import { Screen } from '../../components/Screen';
 import { SegmentedCard } from '../../components/SegmentedCard';
 import { TabHeader } from '../../components/TabHeader';
 import { SPACING } from '../../constants/theme';
+import { useActiveChild } from '../../hooks/useChildren';
 
 const SEGMENT_ICONS = {
   sleep: 'weather-night',
@@ -14,6 +16,7 @@ const SEGMENT_ICONS = {
 
 export function LogScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const child = useActiveChild();
   const segment = route.params?.segment ?? 'sleep';
   const segments = Object.entries(SEGMENT_ICONS).map(([value, icon]) => ({
     value,
@@ -31,6 +34,7 @@ export function LogScreen({ navigation, route }) {
           onChange={(value) => navigation.setParams({ segment: value })}
         />
       </View>
+      {segment === 'growth' && <GrowthSegment key={child.id} child={child} />}
     </Screen>
   );
 }

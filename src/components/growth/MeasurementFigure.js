@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import {
+  formatMeasurement,
+  formatMeasureName,
+  formatPercentileLabel,
+} from '../../i18n/formatGrowth';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import { OutlierTag } from './OutlierTag';
+
+/** One value of a growth entry with its percentile: a third of the card, or more if it needs it. */
+export function MeasurementFigure({ child, measurement, onPress }) {
+  const { t } = useTranslation();
+  const { measure, date, percentile, isOutlier } = measurement;
+  const name = formatMeasureName(measure, child, date);
+  const valueText = formatMeasurement(measurement);
+  const percentileLabel = formatPercentileLabel(percentile);
+  const labelParts = [name, valueText, percentileLabel, isOutlier && t('growth.checkMeasurement')];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      accessibilityHint={t('growth.chart.selectHint')}
+      onPress={onPress}
+      style={styles.figure}
+    >
+      <AppText variant="caption" color="textMuted">
+        {name}
+      </AppText>
+      <AppText variant="bodyStrong">{valueText}</AppText>
+      {percentileLabel && (
+        <AppText variant="caption" color="growth">
+          {percentileLabel}
+        </AppText>
+      )}
+      {isOutlier && <OutlierTag />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { minWidth: '33%', maxWidth: '100%', paddingRight: SPACING.sm },
+});

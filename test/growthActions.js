@@ -1,0 +1,37 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { upsertGrowthEntry } from '../src/database/growthRepository';
+import { buildChild } from './builders/buildChild';
+import { renderApp } from './renderApp';
+import { pressButton, pressTab, waitForIdle } from './userActions';
+
+/** Starts the app with `entries` stored and opens Log > Growth. Other options go to `renderApp`. */
+export async function openGrowthLog({ children = [buildChild()], entries = [], ...options } = {}) {
+  async function seedEntries({ database }) {
+    for (const entry of entries) {
+      await upsertGrowthEntry(database, entry);
+    }
+  }
+  const app = await renderApp({ children, seed: seedEntries, ...options });
+  await pressTab(/^Logg?$/);
+  await pressTab(/^(Growth|Vekst)$/);
+  return app;
+}
+
+export async function openGrowthChart(options) {
+  const app = await openGrowthLog(options);
+  await pressButton('See growth chart');
+  return app;
+}
+
+/** `x` and `y` are relative to the top left corner of the chart. */
+export async function tapChart({ x, y }) {
+  const chart = screen.getByRole('img', { name: /chart from birth/ });
+  fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: x, locationY: y } });
+  await waitForIdle();
+}
+
+/** Returns queries bound to the details above the chart. */
+export function getSelectedMeasurement() {
+  return within(screen.getByLabelText('Selected measurement'));
+}
