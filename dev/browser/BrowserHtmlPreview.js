@@ -17,4 +17,4 @@ export function BrowserHtmlPreview({ html, accessibilityLabel, style }) {
 
 // These match the defaults of react-native-webview.
 const containerStyle = { flex: 1, overflow: 'hidden' };
-const frameStyle = { flex: 1, width: '100%', border: 0, backgroundColor: 'white' };
+const frameStyle = { flex: 1, width: '100%', border: 0 };

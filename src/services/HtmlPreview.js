@@ -4,6 +4,8 @@ import { WebView } from 'react-native-webview';
 const ALL_ORIGINS = ['*'];
 // On iOS, WebView warns when this prop's identity changes between renders.
 const NO_DATA_DETECTORS = ['none'];
+// The default white background would show in the dark theme until the document has loaded.
+const WEB_VIEW_STYLE = { backgroundColor: 'transparent' };
 
 function isInlineDocument(request) {
   return request.url === 'about:blank';
@@ -15,6 +17,7 @@ export function HtmlPreview({ html, accessibilityLabel, style }) {
     <WebView
       source={{ html }}
       accessibilityLabel={accessibilityLabel}
+      style={WEB_VIEW_STYLE}
       containerStyle={style}
       javaScriptEnabled={false}
       originWhitelist={ALL_ORIGINS}
