@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { filterByRange } from '../../domain/diaryExport';
+import { useToday } from '../../hooks/useToday';
+import { formatDateRange } from '../../i18n/formatDate';
+import { joinWithDot } from '../../utils/text';
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
+
+/** Selects a key of `rangesByName`. `children` appear under the selected row. */
+export function RangeOptions({ rangesByName, outline, selectedName, onSelect, children }) {
+  const { t } = useTranslation();
+  const today = useToday();
+
+  function describeRange(range) {
+    return joinWithDot([
+      formatDateRange(range.startDate, range.endDate, today),
+      t('diaryExport.entryCount', { count: filterByRange(outline, range).length }),
+    ]);
+  }
+
+  return (
+    <ListCard role="radiogroup" aria-label={t('diaryExport.period')}>
+      {Object.entries(rangesByName).map(([name, range]) => {
+        const isSelected = name === selectedName;
+        return (
+          <View key={name}>
+            <ListRow
+              role="radio"
+              aria-checked={isSelected}
+              title={t(`diaryExport.ranges.${name}`)}
+              subtitle={name !== 'custom' && describeRange(range)}
+              trailingIcon={isSelected ? 'check-circle' : 'circle-outline'}
+              trailingIconColor={isSelected ? 'primary' : 'outline'}
+              onPress={() => onSelect(name)}
+            />
+            {isSelected && children}
+          </View>
+        );
+      })}
+    </ListCard>
+  );
+}
