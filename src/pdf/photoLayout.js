@@ -5,6 +5,8 @@ import { sumNumbers } from '../utils/sumNumbers';
 const GAP = 0.012;
 /** Two entries with a heading and one row each fit on a page. */
 const MAX_ROW_HEIGHT = 0.5;
+/** A lower collage, as beside a panorama, would make its two stacked photos too small. */
+const MIN_COLLAGE_HEIGHT = 0.35;
 /** About two landscape or four portrait photos. */
 const TARGET_ROW_ASPECT_RATIO = 3;
 
@@ -59,13 +61,17 @@ function splitIntoRows(photos) {
   return groups.map(({ items }) => items.map(({ photo }) => photo));
 }
 
+function isCollageHeight(height) {
+  return height >= MIN_COLLAGE_HEIGHT && height <= MAX_ROW_HEIGHT;
+}
+
 /**
  * Returns rows of `{ height, frames }`, where a frame is `{ photo, left, top, width, height }`.
- * Of three photos, the first is large beside the other two if that fills the width.
+ * Of three photos, the first is large beside the other two if their shapes allow it.
  */
 export function layOutPhotos(photos) {
   const collageColumns = [photos.slice(0, 1), photos.slice(1)];
-  if (photos.length === 3 && getFullWidthHeight(collageColumns) <= MAX_ROW_HEIGHT) {
+  if (photos.length === 3 && isCollageHeight(getFullWidthHeight(collageColumns))) {
     return [layOutRow(collageColumns)];
   }
   return splitIntoRows(photos).map((row) => layOutRow(row.map((photo) => [photo])));
