@@ -41,7 +41,7 @@ export function buildVisitDoneChanges(child, visit, today) {
 }
 
 export function canMarkVisitDone(child, visit, today) {
-  return buildVisitDoneChanges(child, visit, today).length > 0;
+  return visit.state !== 'skipped' && buildVisitDoneChanges(child, visit, today).length > 0;
 }
 
 /** Returns the changes that revert `changes`. `items` holds the state from before them. */

@@ -1,6 +1,6 @@
 import { number, object, string } from 'yup';
 
-import { addCalendarDays, toInstant } from '../utils/calendarDate';
+import { addCalendarDays, getLatestDate, toInstant } from '../utils/calendarDate';
 import { createRecordDateSchema, createTextSchema, noteSchema } from './fieldSchemas';
 
 export const ITEM_STATES = ['open', 'done', 'skipped'];
@@ -19,10 +19,18 @@ export function createCompletionSchema({ birthDate, today, storedDate }) {
   });
 }
 
-/** Returns the instant on which the appointment form opens. A past estimate becomes tomorrow. */
-export function getInitialAppointment(item, today) {
-  const date = item.date < today ? addCalendarDays(today, 1) : item.date;
-  return item.appointmentAt ?? toInstant(date, INITIAL_APPOINTMENT_HOUR);
+/** Returns the instant on which the appointment form of `item` opens. */
+export function getInitialAppointment(visit, item, today) {
+  if (item.appointmentAt !== null) {
+    return item.appointmentAt;
+  }
+  // Doses that are postponed together are usually given together.
+  const bookedDose = visit.doses.find((dose) => dose.appointmentAt !== null && dose.date >= today);
+  if (item.kind === 'vaccine' && bookedDose) {
+    return bookedDose.appointmentAt;
+  }
+  const date = getLatestDate([item.date, addCalendarDays(today, 1)]);
+  return toInstant(date, INITIAL_APPOINTMENT_HOUR);
 }
 
 export function createAppointmentSchema(birthDate) {

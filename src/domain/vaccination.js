@@ -45,6 +45,10 @@ export function canEditDoseAppointment(visit, dose, today) {
   return isOpen(dose) && (dose.appointmentAt !== null || canAdd);
 }
 
+export function listBookableDoses(visit, today) {
+  return visit.doses.filter((dose) => canEditDoseAppointment(visit, dose, today));
+}
+
 /** Returns the open dose that an appointment for `item` on `date` would be too late for, or null. */
 export function findDoseBookedTooLate(visit, item, date) {
   const coveredDoses =

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildDefaultVisits } from '../../test/builders/buildVisit';
 import checkups from '../data/checkups.json';

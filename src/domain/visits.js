@@ -44,9 +44,10 @@ function buildItem({ child, content, records, fallbackDate }) {
 function buildVisit(child, content, records) {
   const dueDate = addCalendarDays(child.birthDate, content.dueAgeDays);
   const checkup = buildItem({ child, content, records, fallbackDate: dueDate });
+  const doseDate = checkup.state === 'skipped' ? dueDate : checkup.date;
   const doses = checkups
     .filter(({ visitId }) => visitId === content.id)
-    .map((dose) => buildItem({ child, content: dose, records, fallbackDate: checkup.date }));
+    .map((dose) => buildItem({ child, content: dose, records, fallbackDate: doseDate }));
   const record = records.find(({ checkupId }) => checkupId === content.id);
 
   return {

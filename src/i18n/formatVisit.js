@@ -52,8 +52,11 @@ export function formatItemStatus(item, today) {
   return item.doneDate ? `${stateLabel} ${formatDate(item.doneDate, today)}` : stateLabel;
 }
 
-/** "by 19 February" */
+/** "last date 19 February". Returns null if `dose` has no age limit or exceeds it. */
 export function formatLastDate(dose, today) {
+  if (dose.lastDate === null || exceedsAgeLimit(dose, today)) {
+    return null;
+  }
   return i18n.t('health.ageLimit.lastDate', { date: formatDate(dose.lastDate, today) });
 }
 
@@ -69,7 +72,7 @@ export function formatItemSubtitle(item, today) {
     item.appointmentAt === null
       ? localizeText(getVaccine(item).summary)
       : formatAppointment(item.appointmentAt, today),
-    item.lastDate && !exceedsAgeLimit(item, today) && formatLastDate(item, today),
+    formatLastDate(item, today),
   ]);
 }
 

@@ -42,7 +42,7 @@ test('visit that is due today', async ({ app, captureScreen }) => {
   await captureScreen('health-today');
   await app.pressControl('checkbox', getLabel(app, 'visit-3-months'));
   await captureScreen('health-today-ticked');
-  await app.pressButton(app.t('health.markVisitDone'));
+  await app.pressButton(app.t('health.markRestDone'));
   await captureScreen('health-today-done');
 });
 

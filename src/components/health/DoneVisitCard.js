@@ -10,13 +10,14 @@ import { VisitRow } from './VisitRow';
 export function DoneVisitCard({ child, visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const detail = visit.doses.some((dose) => dose.state === 'done') && t('health.aftercareLink');
+  const isVaccinated = visit.doses.some((dose) => dose.state === 'done');
+  const detail = isVaccinated ? t('health.aftercareLink') : t('health.allDone');
 
   return (
     <VisitCard
       child={child}
       visit={visit}
-      header={<VisitRow child={child} visit={visit} accent="growth" detail={detail} />}
+      header={<VisitRow isCardHeader child={child} visit={visit} accent="growth" detail={detail} />}
     >
       <Button
         variant="tonal"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ROUTES } from '../../constants/routes';
 import { SPACING } from '../../constants/theme';
-import { canEditDoseAppointment, exceedsAgeLimit, getVaccine } from '../../domain/vaccination';
+import { exceedsAgeLimit, getVaccine } from '../../domain/vaccination';
 import { useToday } from '../../hooks/useToday';
 import { formatItemSubtitle } from '../../i18n/formatVisit';
 import { localizeText } from '../../i18n/i18n';
@@ -12,7 +12,6 @@ import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { ListRow } from '../ListRow';
 import { AgeLimitNotice } from './AgeLimitNotice';
-import { AppointmentButton } from './AppointmentButton';
 import { ItemCheckbox } from './ItemCheckbox';
 
 const VACCINE_ROUTE_ICONS = { oral: 'eyedropper', injection: 'needle' };
@@ -54,17 +53,14 @@ export function ItemRow({ child, visit, item }) {
         )}
       </ListRow>
       {exceedsAgeLimit(item, today) && (
-        <View style={styles.attachment}>
+        <View style={styles.notice}>
           <AgeLimitNotice dose={item} />
         </View>
-      )}
-      {isDose && canEditDoseAppointment(visit, item, today) && (
-        <AppointmentButton child={child} item={item} style={styles.attachment} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  attachment: { marginBottom: SPACING.md },
+  notice: { marginBottom: SPACING.md },
 });

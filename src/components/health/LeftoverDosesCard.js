@@ -1,20 +1,36 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
+import { canEditDoseAppointment } from '../../domain/vaccination';
 import { listLeftoverDoses } from '../../domain/visitSections';
-import { VisitCard } from './VisitCard';
+import { useToday } from '../../hooks/useToday';
+import { ListCard } from '../ListCard';
+import { AppointmentButton } from './AppointmentButton';
+import { ItemRow } from './ItemRow';
 import { VisitRow } from './VisitRow';
 
 export function LeftoverDosesCard({ child, visit }) {
   const { t } = useTranslation();
+  const today = useToday();
   const doses = listLeftoverDoses(visit);
   const detail = t('health.leftoverCount', { count: doses.length });
 
   return (
-    <VisitCard
-      child={child}
-      visit={visit}
-      items={doses}
-      header={<VisitRow child={child} visit={visit} accent="sleep" detail={detail} />}
-    />
+    <ListCard>
+      <VisitRow isCardHeader child={child} visit={visit} accent="sleep" detail={detail} />
+      {doses.map((dose) => (
+        <View key={dose.id}>
+          <ItemRow child={child} visit={visit} item={dose} />
+          {canEditDoseAppointment(visit, dose, today) && (
+            <AppointmentButton child={child} item={dose} style={styles.button} />
+          )}
+        </View>
+      ))}
+    </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginBottom: SPACING.md },
+});

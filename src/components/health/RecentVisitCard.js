@@ -10,27 +10,24 @@ import { useCheckupActions } from '../../hooks/useCheckupActions';
 import { useToday } from '../../hooks/useToday';
 import { formatLastDate } from '../../i18n/formatVisit';
 import { localizeText } from '../../i18n/i18n';
+import { joinWithDot } from '../../utils/text';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Notice } from '../Notice';
+import { Icon } from '../Icon';
 import { AgeLimitNotice } from './AgeLimitNotice';
 import { VisitRow } from './VisitRow';
-
-function LastDateNotice({ dose }) {
-  const today = useToday();
-
-  if (exceedsAgeLimit(dose, today)) {
-    return <AgeLimitNotice dose={dose} />;
-  }
-  return <Notice message={`${localizeText(dose.label)}: ${formatLastDate(dose, today)}`} />;
-}
 
 /** Asks what became of an open visit whose date has just passed. */
 export function RecentVisitCard({ child, visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { markVisitDone, skipVisit } = useCheckupActions(child);
-  const limitedDose = visit.doses.find((dose) => isOpen(dose) && dose.lastDate !== null);
+  const today = useToday();
+  const expiredDose = visit.doses.find((dose) => exceedsAgeLimit(dose, today));
+  const doseLines = visit.doses
+    .filter(isOpen)
+    .map((dose) => joinWithDot([localizeText(dose.label), formatLastDate(dose, today)]));
 
   function openAppointmentForm() {
     navigation.navigate(ROUTES.appointmentForm, { childId: child.id, checkupId: visit.id });
@@ -48,7 +45,23 @@ export function RecentVisitCard({ child, visit }) {
 
   return (
     <Card style={styles.card}>
-      <VisitRow child={child} visit={visit} accent="sleep" detail={t('health.recentQuestion')} />
+      <View>
+        <VisitRow
+          isCardHeader
+          child={child}
+          visit={visit}
+          accent="sleep"
+          detail={t('health.recentQuestion')}
+        />
+        {doseLines.map((doseLine) => (
+          <View key={doseLine} style={styles.doseLine}>
+            <Icon name="needle" color="growth" size={18} />
+            <AppText variant="label" style={styles.doseText}>
+              {doseLine}
+            </AppText>
+          </View>
+        ))}
+      </View>
       <View style={styles.actions}>
         {actions.map((action) => (
           <Button
@@ -60,18 +73,20 @@ export function RecentVisitCard({ child, visit }) {
           />
         ))}
       </View>
-      {limitedDose && (
-        <View style={styles.notice}>
-          <LastDateNotice dose={limitedDose} />
-        </View>
-      )}
+      {expiredDose && <AgeLimitNotice dose={expiredDose} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  card: { gap: SPACING.sm, paddingTop: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  notice: { marginTop: SPACING.xs },
+  doseLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  doseText: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 export const REPEAT_TAP_INTERVAL_MS = 400;
 
@@ -16,8 +16,12 @@ export function RepeatTapGuard({ layoutKey, style, children }) {
   }, [layoutKey]);
 
   return (
-    <View pointerEvents={stableKey === layoutKey ? 'auto' : 'none'} style={style}>
+    <View collapsable={false} style={[style, stableKey !== layoutKey && styles.blocked]}>
       {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  blocked: { pointerEvents: 'none' },
+});

@@ -1,27 +1,25 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
-import { Card } from '../Card';
+import { ListCard } from '../ListCard';
 import { ItemRow } from './ItemRow';
 
-/** A checklist of `items` between an optional `header` row and optional buttons (`children`). */
-export function VisitCard({ child, visit, items = visit.items, header, borderAccent, children }) {
+/** The checklist of `visit`, between an optional `header` row and optional buttons (`children`). */
+export function VisitCard({ child, visit, header, borderAccent, children }) {
+  const hasButtons = Children.toArray(children).length > 0;
+
   return (
-    <Card borderAccent={borderAccent} style={styles.card}>
+    <ListCard borderAccent={borderAccent}>
       {header}
-      {items.map((item, index) => (
-        <View key={item.id}>
-          {(Boolean(header) || index > 0) && <Divider bold />}
-          <ItemRow child={child} visit={visit} item={item} />
-        </View>
+      {visit.items.map((item) => (
+        <ItemRow key={item.id} child={child} visit={visit} item={item} />
       ))}
-      {children && <View style={styles.buttons}>{children}</View>}
-    </Card>
+      {hasButtons && <View style={styles.buttons}>{children}</View>}
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: SPACING.xs },
-  buttons: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  buttons: { gap: SPACING.sm, paddingVertical: SPACING.md },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isOpen } from '../../domain/visits';
 import { useCheckupActions } from '../../hooks/useCheckupActions';
 import { Button } from '../Button';
 
@@ -12,7 +13,7 @@ export function VisitDoneButton({ child, visit }) {
       variant="tonal"
       accent="growth"
       icon="check-all"
-      label={t('health.markVisitDone')}
+      label={isOpen(visit) ? t('health.markVisitDone') : t('health.markRestDone')}
       onPress={() => markVisitDone(visit)}
     />
   );

@@ -56,7 +56,7 @@ export function VisitSections({ child, visits }) {
       </ListCard>
       {earlier.length > 0 && <EarlierVisits child={child} visits={earlier} />}
       {later.length > 0 && <LaterVisits child={child} visits={later} />}
-      <IllnessNotice />
+      <IllnessNotice child={child} />
       <ProgrammeNotes child={child} />
     </RepeatTapGuard>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { localizeText } from '../../i18n/i18n';
+import { AppText } from '../AppText';
 import { BulletList } from '../BulletList';
 import { SectionCard } from '../SectionCard';
 import { Tag } from '../Tag';
@@ -17,15 +18,20 @@ export function VisitTopics({ visit }) {
       <View style={styles.tags}>
         <Tag label={hasDoctor ? t('health.withDoctor') : t('health.withNurse')} />
         {format && <Tag label={t(`health.formats.${format}`)} />}
+      </View>
+      <BulletList accent="primary" items={topics.map(localizeText)} />
+      <View style={styles.tags}>
+        <AppText variant="label" color="textMuted">
+          {t('health.measured')}
+        </AppText>
         {measures.map((measure) => (
           <Tag key={measure} accent="growth" label={t(`health.measures.${measure}`)} />
         ))}
       </View>
-      <BulletList accent="primary" items={topics.map(localizeText)} />
     </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

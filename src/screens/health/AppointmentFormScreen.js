@@ -38,7 +38,7 @@ function AppointmentForm({ child, visit, item }) {
   const saveChanges = useSaveCheckupChanges(child);
   const [isRemoved, setIsRemoved] = useState(false);
   const form = useSchemaForm({
-    defaultValues: { appointmentAt: getInitialAppointment(item, useToday()) },
+    defaultValues: { appointmentAt: getInitialAppointment(visit, item, useToday()) },
     createSchema: () => createAppointmentSchema(child.birthDate),
   });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { VisitSections } from '../../components/health/VisitSections';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { ScrollArea } from '../../components/ScrollArea';
 import { TabHeader } from '../../components/TabHeader';
 import { buildVisits } from '../../domain/visits';
 import { useActiveChild } from '../../hooks/useChildren';
@@ -14,12 +15,12 @@ export function HealthScreen() {
   const recordsQuery = useGetCheckupRecordsQuery(child.id);
 
   return (
-    <Screen header={<TabHeader title={t('health.title')} />}>
-      <QueryContent query={recordsQuery}>
-        {(records) => (
-          <VisitSections key={child.id} child={child} visits={buildVisits(child, records)} />
-        )}
-      </QueryContent>
+    <Screen header={<TabHeader title={t('health.title')} />} isScrollable={false}>
+      <ScrollArea key={child.id}>
+        <QueryContent query={recordsQuery}>
+          {(records) => <VisitSections child={child} visits={buildVisits(child, records)} />}
+        </QueryContent>
+      </ScrollArea>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { DoseAppointmentButton } from '../../components/health/DoseAppointmentButton';
 import { IllnessNotice } from '../../components/health/IllnessNotice';
 import { ProgrammeNotes } from '../../components/health/ProgrammeNotes';
 import { VaccinationNotes, VaccineGuidance } from '../../components/health/VaccineGuidance';
@@ -18,6 +19,7 @@ import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { canMarkVisitDone } from '../../domain/checkupChanges';
+import { listBookableDoses } from '../../domain/vaccination';
 import { isOpen } from '../../domain/visits';
 import { useToday } from '../../hooks/useToday';
 
@@ -37,6 +39,7 @@ export function VisitScreen({ route }) {
 function VisitDetails({ child, visit }) {
   const { t } = useTranslation();
   const today = useToday();
+  const bookableDoses = listBookableDoses(visit, today);
   const hasDoses = visit.doses.length > 0;
   const hasAppointmentRow = isOpen(visit) || visit.appointmentAt !== null;
 
@@ -47,6 +50,7 @@ function VisitDetails({ child, visit }) {
         {hasDoses && canMarkVisitDone(child, visit, today) && (
           <VisitDoneButton child={child} visit={visit} />
         )}
+        {bookableDoses.length > 0 && <DoseAppointmentButton child={child} doses={bookableDoses} />}
       </VisitCard>
       <ListCard>
         {hasAppointmentRow && <AppointmentRow child={child} visit={visit} />}
@@ -57,7 +61,7 @@ function VisitDetails({ child, visit }) {
       <VisitTopics visit={visit} />
       {hasDoses && <VaccineGuidance visit={visit} />}
       <VaccinationNotes visit={visit} />
-      {!hasDoses && <IllnessNotice />}
+      {!hasDoses && <IllnessNotice child={child} />}
       <ProgrammeNotes child={child} />
     </Screen>
   );
