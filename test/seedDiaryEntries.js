@@ -1,7 +1,7 @@
 import { upsertDiaryEntry } from '../src/database/diaryEntryRepository';
 import { importPhoto } from '../src/store/importPhoto';
 
-async function writePhotoFiles({ photoPicker, photoStorage }, photo) {
+export async function writePhotoFiles({ photoPicker, photoStorage }, photo) {
   photoPicker.queuePhotos([{ width: photo.width, height: photo.height }]);
   const [sourceUri] = await photoPicker.pickFromLibrary(1);
   await importPhoto(photoStorage, { ...photo, sourceUri });

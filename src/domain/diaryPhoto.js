@@ -23,3 +23,12 @@ export function isPhotoImported(photo) {
 export function listPhotoPaths(photos) {
   return photos.flatMap((photo) => [photo.path, photo.thumbnailPath]);
 }
+
+export function listSourceUris(photos) {
+  return photos.map((photo) => photo.sourceUri).filter(Boolean);
+}
+
+/** Returns `photos` with `newPhoto` instead of the item that has its id. */
+export function replacePhoto(photos, newPhoto) {
+  return photos.map((photo) => (photo.id === newPhoto.id ? newPhoto : photo));
+}

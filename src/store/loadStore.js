@@ -4,12 +4,14 @@ import { logError } from '../utils/logError';
 import { childApi } from './childEndpoints';
 import { completePendingDeletions } from './completePendingDeletions';
 import { createStore } from './createStore';
+import { recoverPickedPhotos } from './recoverPickedPhotos';
 import { readSettings } from './settingsSlice';
 
 /** Opens storage and returns a store that holds what the first screen needs. */
 export async function loadStore(services) {
   const dependencies = { ...services, database: await connectDatabase(services.openDatabase) };
-  // An interrupted "Delete all data" may still have to clear the settings, so this runs first.
+  // The order matters: a pending deletion can clear the picker's cache and the settings.
+  await recoverPickedPhotos(dependencies);
   await completePendingDeletions(dependencies);
   // The app that received a shared PDF may read it late, so exports stay until the next start.
   services.pdfExporter.deleteExports().catch((error) => logError('deleteExports', error));

@@ -1,0 +1,61 @@
+import { getDiaryDraft, listDiaryDrafts } from '../database/diaryDraftRepository';
+import { getDiaryEntry, listDiaryEntries } from '../database/diaryEntryRepository';
+import { api, createQueryFn } from './api';
+import { deleteEntry, discardDraft, saveDraft, saveEntry } from './diaryTransactions';
+import { KEYSET_PAGING, PAGE_SIZE } from './paging';
+
+const diaryApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** Takes `{ childId, milestoneId?, searchText? }`. */
+    getDiaryEntries: build.infiniteQuery({
+      infiniteQueryOptions: KEYSET_PAGING,
+      queryFn: createQueryFn(async ({ queryArg, pageParam }, { database }) => ({
+        rows: await listDiaryEntries(database, { ...queryArg, ...pageParam, limit: PAGE_SIZE }),
+      })),
+      providesTags: ['DiaryEntry'],
+    }),
+    getDiaryEntry: build.query({
+      queryFn: createQueryFn((entryId, { database }) => getDiaryEntry(database, entryId)),
+      providesTags: ['DiaryEntry'],
+    }),
+    getDiaryDrafts: build.query({
+      queryFn: createQueryFn((_, { database }) => listDiaryDrafts(database)),
+      providesTags: ['DiaryDraft'],
+    }),
+    /** Takes `{ entryId, routeKey }`. The key stops a new form from reusing a closing form's data. */
+    getDiaryFormData: build.query({
+      queryFn: createQueryFn(async ({ entryId }, { database }) => ({
+        entry: await getDiaryEntry(database, entryId),
+        storedDraft: await getDiaryDraft(database, entryId),
+      })),
+      keepUnusedDataFor: 0,
+    }),
+    saveDiaryEntry: build.mutation({
+      queryFn: createQueryFn(saveEntry),
+      invalidatesTags: ['DiaryEntry', 'DiaryDraft'],
+    }),
+    deleteDiaryEntry: build.mutation({
+      queryFn: createQueryFn(deleteEntry),
+      invalidatesTags: ['DiaryEntry', 'DiaryDraft'],
+    }),
+    saveDiaryDraft: build.mutation({
+      queryFn: createQueryFn(saveDraft),
+      invalidatesTags: ['DiaryDraft'],
+    }),
+    discardDiaryDraft: build.mutation({
+      queryFn: createQueryFn(discardDraft),
+      invalidatesTags: ['DiaryDraft'],
+    }),
+  }),
+});
+
+export const {
+  useGetDiaryEntriesInfiniteQuery,
+  useGetDiaryEntryQuery,
+  useGetDiaryDraftsQuery,
+  useGetDiaryFormDataQuery,
+  useSaveDiaryEntryMutation,
+  useDeleteDiaryEntryMutation,
+  useSaveDiaryDraftMutation,
+  useDiscardDiaryDraftMutation,
+} = diaryApi;

@@ -1,0 +1,44 @@
+import { listDiaryDrafts } from '../database/diaryDraftRepository';
+import { createPickedPhoto, isPhotoImported, replacePhoto } from '../domain/diaryPhoto';
+import { logError } from '../utils/logError';
+import { saveDraft } from './diaryTransactions';
+import { importPhoto } from './importPhoto';
+
+async function addPhotosToDraft(draft, sourceUris, dependencies) {
+  const { createId, photoStorage } = dependencies;
+  const savePhotos = (photos) =>
+    saveDraft({ ...draft, content: { ...draft.content, photos } }, dependencies);
+  const pickedPhotos = sourceUris.map((sourceUri) =>
+    createPickedPhoto({ id: createId(), childId: draft.childId, sourceUri }),
+  );
+
+  let photos = [...draft.content.photos, ...pickedPhotos];
+  await savePhotos(photos);
+  for (const pickedPhoto of pickedPhotos) {
+    photos = replacePhoto(photos, await importPhoto(photoStorage, pickedPhoto));
+    await savePhotos(photos);
+  }
+}
+
+/**
+ * Runs on start and never rejects. Adds the photos that were picked while Android had destroyed the
+ * activity to their draft, then purges the picker's cache unless a draft still needs a file in it.
+ */
+export async function recoverPickedPhotos(dependencies) {
+  const { database, photoPicker, photoStorage } = dependencies;
+  try {
+    // The form writes its draft immediately before it opens a picker.
+    const [latestDraft] = await listDiaryDrafts(database);
+    const sourceUris = await photoPicker.getPendingPhotos();
+    if (latestDraft && sourceUris.length > 0) {
+      await addPhotosToDraft(latestDraft, sourceUris, dependencies);
+    }
+
+    const drafts = await listDiaryDrafts(database);
+    if (drafts.every((draft) => draft.content.photos.every(isPhotoImported))) {
+      await photoStorage.clearCaches();
+    }
+  } catch (error) {
+    logError('recoverPickedPhotos', error);
+  }
+}
