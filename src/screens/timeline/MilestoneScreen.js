@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { BulletList } from '../../components/BulletList';
+import { Button } from '../../components/Button';
+import { MilestoneEntries } from '../../components/diary/MilestoneEntries';
 import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -9,18 +11,27 @@ import { SectionCard } from '../../components/SectionCard';
 import { AdviceCard } from '../../components/timeline/AdviceCard';
 import { MilestoneIntro } from '../../components/timeline/MilestoneIntro';
 import { SkillList } from '../../components/timeline/SkillList';
+import { ROUTES } from '../../constants/routes';
 import { getMilestone, MILESTONE_COUNT } from '../../domain/timeline';
 import { useChild } from '../../hooks/useChildren';
 import { localizeText } from '../../i18n/i18n';
 
-export function MilestoneScreen({ route }) {
+export function MilestoneScreen({ navigation, route }) {
   const { t } = useTranslation();
   const child = useChild(route.params.childId);
   const milestone = getMilestone(route.params.milestoneId);
   const title = t('milestone.title', { number: milestone.id, total: MILESTONE_COUNT });
 
+  function addDiaryEntry() {
+    navigation.navigate(ROUTES.diaryForm, { childId: child.id, milestoneId: milestone.id });
+  }
+
+  const footer = (
+    <Button icon="book-plus-outline" label={t('milestone.addDiaryEntry')} onPress={addDiaryEntry} />
+  );
+
   return (
-    <Screen header={<ScreenHeader title={title} />}>
+    <Screen header={<ScreenHeader title={title} />} footer={footer}>
       <MilestoneIntro child={child} milestone={milestone} />
       <SectionCard title={t('milestone.skills')} icon="sprout-outline" accent="growth">
         <AppText variant="label" color="textMuted">
@@ -28,6 +39,7 @@ export function MilestoneScreen({ route }) {
         </AppText>
         <SkillList child={child} milestone={milestone} />
       </SectionCard>
+      <MilestoneEntries child={child} milestoneId={milestone.id} />
       <SectionCard title={t('milestone.signs')} icon="eye-outline" accent="primary">
         <BulletList accent="primary" items={milestone.signs.map(localizeText)} />
       </SectionCard>

@@ -1,0 +1,35 @@
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+
+import { PhotoPager } from '../../components/diary/PhotoPager';
+import { QueryScreen } from '../../components/QueryScreen';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { COLORS } from '../../constants/theme';
+import { ThemeContext, useTheme } from '../../context/ThemeContext';
+import { formatEntryTitle } from '../../i18n/formatEntryTitle';
+import { useGetDiaryEntryQuery } from '../../store/diaryEndpoints';
+
+/** Always dark, so that nothing competes with the photo. */
+export function PhotoViewerScreen({ route }) {
+  const { t } = useTranslation();
+  const { entryId, photoIndex } = route.params;
+  const entryQuery = useGetDiaryEntryQuery(entryId);
+  const darkTheme = { ...useTheme(), colors: COLORS.dark, colorScheme: 'dark' };
+
+  return (
+    <ThemeContext value={darkTheme}>
+      <StatusBar style="light" />
+      <QueryScreen query={entryQuery} title={t('tabs.diary')}>
+        {(entry) => (
+          <Screen
+            header={<ScreenHeader title={entry && formatEntryTitle(entry)} />}
+            isScrollable={false}
+          >
+            {entry && <PhotoPager photos={entry.photos} initialIndex={photoIndex} />}
+          </Screen>
+        )}
+      </QueryScreen>
+    </ThemeContext>
+  );
+}

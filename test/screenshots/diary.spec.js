@@ -1,0 +1,72 @@
+import { choosePhotos, UNREADABLE_PHOTO } from '../browser/choosePhotos';
+import { test } from '../browser/fixtures';
+
+const PICTURE_PATHS = ['bath', 'smile', 'teddy', 'moon', 'pram'].map(
+  (name) => `dev/demo/pictures/${name}.png`,
+);
+
+async function openDiary(app, demoOptions) {
+  await app.openDemo(demoOptions);
+  await app.pressTab(app.t('tabs.diary'));
+}
+
+test('diary, entry and photo viewer', async ({ app, captureScreen }) => {
+  await openDiary(app);
+  await captureScreen('diary');
+  await captureScreen('diary-full', { isFullHeight: true });
+  await app.pressButton(app.t('diary.photoCount', { count: 3 }));
+  await captureScreen('diary-entry');
+  await app.pressButton(app.t('common.delete'));
+  await captureScreen('diary-entry-delete');
+  await app.pressButton(app.t('common.cancel'));
+  await app.pressButton(app.t('diary.photoPosition', { number: 3, total: 3 }));
+  await captureScreen('diary-photo-viewer');
+});
+
+test('diary search and linked entries', async ({ app, page, captureScreen }) => {
+  await openDiary(app);
+  await app.pressButton(app.t('diary.search'));
+  await app.typeText(app.t('diary.search'), 'EMIL');
+  await captureScreen('diary-search');
+  await app.typeText(app.t('diary.search'), 'blåbær');
+  await captureScreen('diary-search-empty');
+  await app.pressTab(app.t('tabs.timeline'));
+  await app.pressButton(app.t('timeline.currentLink', { title: '' }));
+  await page.getByText(app.t('milestone.signs')).scrollIntoViewIfNeeded();
+  await captureScreen('diary-linked-entries');
+});
+
+test('diary form and draft', async ({ app, captureScreen }) => {
+  await openDiary(app, { hasRecords: false });
+  await captureScreen('diary-empty');
+  await app.pressButton(app.t('diary.emptyAction'));
+  await captureScreen('diary-form');
+  await app.pressButton(app.t('common.save'));
+  await captureScreen('diary-form-invalid');
+  await app.pressButton(`${app.t('diary.milestone')}:`);
+  await captureScreen('diary-form-milestone');
+  await app.pressControl('radio', `${app.t('timeline.states.current')} ·`);
+  await app.typeText(app.t('diary.title'), { en: 'Bath time', nb: 'Badetid' }[app.language]);
+  await choosePhotos(app, PICTURE_PATHS);
+  await captureScreen('diary-form-photos', { isFullHeight: true });
+  await app.pressButton(app.t('diary.photoPosition', { number: 2, total: 5 }));
+  await captureScreen('diary-form-photo-menu');
+  await app.pressButton(app.t('common.close'));
+  await app.pressButton(app.t('common.back'));
+  await captureScreen('diary-form-leave');
+  await app.pressButton(app.t('discard.keepDraft'));
+  await captureScreen('diary-draft');
+  await app.pressButton(app.t('diary.continueDraft'));
+  await app.pressButton(app.t('common.save'));
+  await app.page.getByRole('button', { name: app.t('diary.newEntry') }).waitFor();
+  await captureScreen('diary-saved');
+});
+
+test('diary form with too much text and an unreadable photo', async ({ app, captureScreen }) => {
+  await openDiary(app, { hasRecords: false });
+  await app.pressButton(app.t('diary.emptyAction'));
+  await app.typeText(app.t('diary.body'), 'Ba ba ba. '.repeat(502));
+  await choosePhotos(app, [UNREADABLE_PHOTO]);
+  await app.pressButton(app.t('common.save'));
+  await captureScreen('diary-form-errors', { isFullHeight: true });
+});
