@@ -5,6 +5,13 @@ import { captureScreenshot } from './captureScreenshot';
 
 export { expect };
 
+const EXPECTED_ERROR_PATTERNS = [
+  // Failures that the app handles go through logError.
+  /^[\w ]+ failed /,
+  // Playwright injects its clock into every frame, and the PDF frames allow no scripts.
+  /^Blocked script execution in .* frame is sandboxed/,
+];
+
 export const test = baseTest.extend({
   babyName: ['Nora', { option: true }],
   safeAreaInsets: [{ top: 47, bottom: 26 }, { option: true }],
@@ -18,8 +25,8 @@ export const test = baseTest.extend({
     const errorMessages = [];
     page.on('pageerror', (error) => errorMessages.push(error.message));
     page.on('console', (message) => {
-      // Failures that the app handles go through logError, whose messages have this form.
-      if (message.type() === 'error' && !/^[\w ]+ failed /.test(message.text())) {
+      const isExpected = EXPECTED_ERROR_PATTERNS.some((pattern) => pattern.test(message.text()));
+      if (message.type() === 'error' && !isExpected) {
         errorMessages.push(message.text());
       }
     });
