@@ -1,14 +1,24 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { listTwins } from '../domain/twins';
+import { useActiveChild, useChildren } from '../hooks/useChildren';
 import { AppText } from './AppText';
 import { ChildSwitcher } from './children/ChildSwitcher';
 import { HeaderBar } from './HeaderBar';
+import { TwinButton } from './log/TwinButton';
 
 const NARROW_SCREEN_WIDTH = 380;
 
-/** The header of a tab. `actions` are raised IconButtons before the child switcher. */
+/** The header of a tab. `actions` are up to two raised IconButtons before the child switcher. */
 export function TabHeader({ title, actions }) {
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const twins = listTwins(useActiveChild(), useChildren());
+
+  // The actions take one slot and each twin another. The switcher reaches twins that do not fit.
+  const slotCount = isNarrow ? 1 : 2;
+  const actionSlotCount = actions ? 1 : 0;
+  const visibleTwins = twins.slice(0, slotCount - actionSlotCount);
+  const isCompact = (isNarrow && Boolean(actions)) || actionSlotCount + visibleTwins.length > 1;
 
   return (
     <HeaderBar>
@@ -16,7 +26,10 @@ export function TabHeader({ title, actions }) {
         {title}
       </AppText>
       {actions}
-      <ChildSwitcher isCompact={isNarrow && Boolean(actions)} />
+      {visibleTwins.map((twin) => (
+        <TwinButton key={twin.id} twin={twin} />
+      ))}
+      <ChildSwitcher isCompact={isCompact} />
     </HeaderBar>
   );
 }

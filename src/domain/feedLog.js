@@ -1,6 +1,7 @@
 /** A feed log is `{ id, childId, kind, start, durationMin, amountMl, note, isRunning }`. */
 import { MS_PER_MINUTE } from '../constants/time';
 
+export const FEED_TYPES = ['breast', 'bottle', 'solids'];
 export const BREAST_KINDS = ['breast_l', 'breast_r', 'breast_both'];
 
 export const DURATION_RANGE_MIN = { min: 1, max: 240, step: 1 };
@@ -10,7 +11,7 @@ export const DURATION_PRESETS_MIN = [5, 10, 15, 20, 30];
 const DEFAULT_AMOUNT_PRESETS_ML = [120, 90, 150, 60, 180];
 const OPPOSITE_BREAST_KINDS = { breast_l: 'breast_r', breast_r: 'breast_l' };
 
-/** Returns 'breast', 'bottle' or 'solids'. */
+/** Returns the item of FEED_TYPES that `kind` belongs to. */
 export function getFeedType(kind) {
   return BREAST_KINDS.includes(kind) ? 'breast' : kind;
 }

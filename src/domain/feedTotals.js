@@ -1,12 +1,14 @@
 import { toCalendarDate } from '../utils/calendarDate';
 import { groupAdjacent } from '../utils/groupAdjacent';
 
+export const EMPTY_FEED_TOTALS = { feedCount: 0, durationMin: 0, amountMl: 0 };
+
 /** Returns `{ 'YYYY-MM-DD': { feedCount, durationMin, amountMl } }`, by the day of each start. */
 export function sumFeedsByDay(feedLogs) {
   const totalsByDay = {};
   for (const { start, durationMin, amountMl } of feedLogs) {
     const date = toCalendarDate(start);
-    totalsByDay[date] ??= { feedCount: 0, durationMin: 0, amountMl: 0 };
+    totalsByDay[date] ??= { ...EMPTY_FEED_TOTALS };
     totalsByDay[date].feedCount += 1;
     totalsByDay[date].durationMin += durationMin ?? 0;
     totalsByDay[date].amountMl += amountMl ?? 0;

@@ -1,12 +1,9 @@
 import { MS_PER_MINUTE } from '../constants/time';
 import { addCalendarDays, toCalendarDate, toInstant } from '../utils/calendarDate';
 import { groupAdjacent } from '../utils/groupAdjacent';
+import { sumNumbers } from '../utils/sumNumbers';
 import { countMinutesBetween } from './logTime';
 import { getSleepInterval } from './sleepLog';
-
-function sumNumbers(numbers) {
-  return numbers.reduce((total, number) => total + number, 0);
-}
 
 function listSleepIntervals(sleepLogs, now) {
   return sleepLogs

@@ -1,38 +1,48 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { IconBadge } from '../IconBadge';
+import { StopwatchText } from './StopwatchText';
+
+/** Three tiles fit across 320 points. With larger text they need more, and the row wraps. */
+const MIN_TILE_WIDTH = 88;
 
 /**
  * A quick action on the home screen. Screen readers hear `actionLabel`, then `status`.
- * `timer` is the ticking text of a running timer; it replaces `title` and outlines the tile.
+ * With `timerStart`, an instant, the tile is outlined and a stopwatch replaces `title`.
  */
 export function HomeTile({
   icon,
   accent,
   title,
-  timer,
+  timerStart,
   status,
   actionIcon = 'plus-circle',
   actionLabel,
   onPress,
 }) {
+  const flexBasis = MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+
   return (
     <Card
       aria-label={[actionLabel, status].filter(Boolean).join(', ')}
       // The border is always there, so that starting a timer moves nothing.
-      borderAccent={timer ? accent : 'surface'}
+      borderAccent={timerStart ? accent : 'surface'}
       onPress={() => onPress()}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis }]}
     >
       <View style={styles.icons}>
         <IconBadge icon={icon} accent={accent} size={34} />
         <Icon name={actionIcon} color={accent} size={28} />
       </View>
-      {timer || <AppText variant="bodyStrong">{title}</AppText>}
+      {timerStart ? (
+        <StopwatchText start={timerStart} variant="bodyStrong" color={accent} />
+      ) : (
+        <AppText variant="bodyStrong">{title}</AppText>
+      )}
       <AppText variant="caption" color="textMuted">
         {status}
       </AppText>
@@ -41,7 +51,13 @@ export function HomeTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: 0, padding: 10 },
+  tile: {
+    flexGrow: 1,
+    minWidth: 'auto',
+    gap: 0,
+    paddingVertical: 10,
+    paddingHorizontal: SPACING.sm,
+  },
   icons: {
     flexDirection: 'row',
     alignItems: 'center',

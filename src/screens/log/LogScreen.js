@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FoodSegment } from '../../components/food/FoodSegment';
 import { GrowthSegment } from '../../components/growth/GrowthSegment';
 import { Screen } from '../../components/Screen';
 import { SegmentedCard } from '../../components/SegmentedCard';
+import { SleepSegment } from '../../components/sleep/SleepSegment';
 import { TabHeader } from '../../components/TabHeader';
+import { LOG_ICONS } from '../../constants/logIcons';
 import { SPACING } from '../../constants/theme';
 import { useActiveChild } from '../../hooks/useChildren';
 
 const SEGMENT_ICONS = {
-  sleep: 'weather-night',
-  food: 'baby-bottle-outline',
+  sleep: LOG_ICONS.sleep,
+  food: LOG_ICONS.bottle,
   growth: 'chart-bell-curve-cumulative',
 };
 
@@ -34,6 +37,8 @@ export function LogScreen({ navigation, route }) {
           onChange={(value) => navigation.setParams({ segment: value })}
         />
       </View>
+      {segment === 'sleep' && <SleepSegment key={child.id} child={child} />}
+      {segment === 'food' && <FoodSegment key={child.id} child={child} />}
       {segment === 'growth' && <GrowthSegment key={child.id} child={child} />}
     </Screen>
   );

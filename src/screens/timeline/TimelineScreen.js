@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { UpcomingVisitRow } from '../../components/health/UpcomingVisitRow';
+import { HomeTiles } from '../../components/log/HomeTiles';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TabHeader } from '../../components/TabHeader';
@@ -31,6 +33,8 @@ export function TimelineScreen({ navigation }) {
         currentMilestone={currentMilestone}
         onOpenMilestone={openMilestone}
       />
+      <HomeTiles child={child} />
+      <UpcomingVisitRow child={child} />
       <SectionHeading
         variant="heading"
         title={t('timeline.milestones')}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { MS_PER_MINUTE } from '../../constants/time';
+import { getMinLogDate } from '../../domain/logFieldSchemas';
+import { floorToMinute } from '../../domain/logTime';
+import { useToday } from '../../hooks/useToday';
+import { formatTimeAgo } from '../../i18n/formatLog';
+import { getLatestDate, toCalendarDate } from '../../utils/calendarDate';
+import { ChoiceButton } from '../ChoiceButton';
+import { DateTimeInput } from '../form/DateTimeInput';
+import { FormField } from '../form/FormField';
+import { useSetFormValues } from './useSetFormValues';
+
+const SHORTCUT_OFFSETS_MIN = [0, 15, 30];
+
+function InstantShortcuts({ name }) {
+  const { t } = useTranslation();
+  const setFormValues = useSetFormValues();
+
+  return (
+    <View style={styles.shortcuts}>
+      {SHORTCUT_OFFSETS_MIN.map((minutes) => (
+        <ChoiceButton
+          key={minutes}
+          label={minutes === 0 ? t('log.now') : formatTimeAgo(minutes)}
+          onPress={() =>
+            setFormValues({ [name]: floorToMinute(Date.now()) - minutes * MS_PER_MINUTE })
+          }
+        />
+      ))}
+    </View>
+  );
+}
+
+/**
+ * Edits the instant `name` of a log. `onPickDate` and `onPickTime` receive the picked instant and
+ * set the form's values, so that they can infer dates.
+ */
+export function InstantField({ name, label, child, hasShortcuts, onPickDate, onPickTime }) {
+  const today = useToday();
+
+  function handleChange(instant, previousInstant) {
+    const isSameDate = toCalendarDate(instant) === toCalendarDate(previousInstant);
+    return isSameDate ? onPickTime(instant) : onPickDate(instant);
+  }
+
+  return (
+    <View style={styles.field}>
+      <FormField name={name} label={label}>
+        {({ value, hasError }) => (
+          <DateTimeInput
+            label={label}
+            value={value}
+            minDate={getMinLogDate(child.birthDate, today)}
+            maxDate={getLatestDate([today, toCalendarDate(value)])}
+            hasError={hasError}
+            onChange={(instant) => handleChange(instant, value)}
+          />
+        )}
+      </FormField>
+      {hasShortcuts && <InstantShortcuts name={name} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  shortcuts: { flexDirection: 'row', gap: SPACING.sm },
+});

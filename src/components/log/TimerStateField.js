@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceGroup } from '../ChoiceGroup';
+import { FormField } from '../form/FormField';
+import { useSetFormValues } from './useSetFormValues';
+
+/** Chooses whether the log is saved as a running timer or as finished. */
+export function TimerStateField({ child, accent, runningLabel, finishedLabel }) {
+  const { t } = useTranslation();
+  const setFormValues = useSetFormValues();
+  const options = [
+    { value: true, label: runningLabel },
+    { value: false, label: finishedLabel },
+  ];
+
+  return (
+    <FormField name="isRunning" errorValues={{ name: child.name }}>
+      {({ value }) => (
+        <ChoiceGroup
+          label={t('log.timer')}
+          accent={accent}
+          options={options}
+          value={value}
+          onChange={(isRunning) => setFormValues({ isRunning })}
+        />
+      )}
+    </FormField>
+  );
+}

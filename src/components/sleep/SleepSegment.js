@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getWeekRange } from '../../charts/sleepChart';
+import { ROUTES } from '../../constants/routes';
+import { groupSleepPagesByDay } from '../../domain/sleepTotals';
+import { useToday } from '../../hooks/useToday';
+import {
+  useGetSleepLogsInRangeQuery,
+  useGetSleepPagesInfiniteQuery,
+  useGetSleepStatusQuery,
+} from '../../store/sleepEndpoints';
+import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { LogList } from '../log/LogList';
+import { SleepDay } from './SleepDay';
+import { SleepFigures } from './SleepFigures';
+import { SleepIllustration } from './SleepIllustration';
+import { SleepTimerCard } from './SleepTimerCard';
+import { SleepWeekPager } from './SleepWeekPager';
+
+/** Give it the child's id as `key`: it reads `data`, which spans midnight but also a child switch. */
+export function SleepSegment({ child }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const pagesQuery = useGetSleepPagesInfiniteQuery(child.id);
+  const statusQuery = useGetSleepStatusQuery(child.id);
+  const weekQuery = useGetSleepLogsInRangeQuery({ childId: child.id, ...getWeekRange(today) });
+  const pages = pagesQuery.data?.pages;
+  const days = useMemo(() => groupSleepPagesByDay(pages ?? []), [pages]);
+  const addSleep = () => navigation.navigate(ROUTES.sleepForm, { childId: child.id });
+
+  return (
+    <LogList
+      pagesQuery={pagesQuery}
+      headerQueries={[statusQuery, weekQuery]}
+      header={
+        <>
+          <SleepTimerCard child={child} status={statusQuery.data} />
+          {days.length > 0 && (
+            <Card>
+              <SleepFigures sleepLogs={weekQuery.data} />
+              <SleepWeekPager child={child} />
+            </Card>
+          )}
+        </>
+      }
+      days={days}
+      renderItem={({ item }) => <SleepDay child={child} day={item} />}
+      emptyState={
+        <EmptyState
+          illustration={<SleepIllustration />}
+          title={t('sleep.emptyTitle')}
+          message={t('sleep.emptyMessage')}
+          actionLabel={t('sleep.add')}
+          onAction={addSleep}
+        />
+      }
+      addLabel={t('sleep.add')}
+      onAdd={addSleep}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { object, string } from 'yup';
+
+import { parseDecimal } from '../utils/parseDecimal';
+import { trimToNull } from '../utils/text';
+import {
+  AMOUNT_RANGE_ML,
+  DURATION_RANGE_MIN,
+  finishFeed,
+  getFeedType,
+  isForgottenFeedTimer,
+  suggestBreastKind,
+} from './feedLog';
+import { noteSchema } from './fieldSchemas';
+import { createStartSchema, createTimerStateSchema } from './logFieldSchemas';
+
+/** Returns a whole number, null if `text` is blank, or NaN. "1,000" is NaN, never 1. */
+export function parseQuantity(text) {
+  return /[.,]/.test(text) ? NaN : parseDecimal(text);
+}
+
+/** A new feed repeats the last one: its type, the other breast and the last amount. */
+export function getNewFeedFormValues({ childId, kind, status, now }) {
+  return {
+    id: null,
+    childId,
+    type: getFeedType(kind ?? status.lastLog?.kind ?? 'breast_l'),
+    breastKind: suggestBreastKind(status.lastBreastKind) ?? status.lastBreastKind ?? 'breast_l',
+    start: now,
+    durationText: '',
+    amountText: String(status.recentAmountsMl[0] ?? ''),
+    isRunning: false,
+    note: '',
+  };
+}
+
+/** A running timer proposes its elapsed minutes. A forgotten one opens stopped, without them. */
+export function getStoredFeedFormValues(storedLog, now) {
+  const { id, childId, kind, start, amountMl, note } = storedLog;
+  const type = getFeedType(kind);
+  const isRunning = storedLog.isRunning && !isForgottenFeedTimer(storedLog, now);
+  const { durationMin } = isRunning ? finishFeed(storedLog, now) : storedLog;
+  return {
+    id,
+    childId,
+    type,
+    breastKind: type === 'breast' ? kind : 'breast_l',
+    start,
+    durationText: String(durationMin ?? ''),
+    amountText: String(amountMl ?? ''),
+    isRunning,
+    note: note ?? '',
+  };
+}
+
+function hasDurationField({ type, isRunning }) {
+  return type === 'breast' && !isRunning;
+}
+
+function hasAmountField({ type }) {
+  return type === 'bottle';
+}
+
+export function toFeedLog(values) {
+  const { id, childId, type, breastKind, start, isRunning } = values;
+  return {
+    id,
+    childId,
+    kind: type === 'breast' ? breastKind : type,
+    start,
+    durationMin: hasDurationField(values) ? parseQuantity(values.durationText) : null,
+    amountMl: hasAmountField(values) ? parseQuantity(values.amountText) : null,
+    note: trimToNull(values.note),
+    isRunning,
+  };
+}
+
+/** An optional whole number. It is checked only while `hasField(values)` shows it. */
+function createQuantitySchema({ min, max }, hasField, errorKey) {
+  return string().test('range', errorKey, (text, { parent }) => {
+    const quantity = hasField(parent) ? parseQuantity(text) : null;
+    return quantity === null || (quantity >= min && quantity <= max);
+  });
+}
+
+export function createFeedSchema({ children, runningLogs, storedLog, now }) {
+  return object({
+    isRunning: createTimerStateSchema(runningLogs),
+    durationText: createQuantitySchema(
+      DURATION_RANGE_MIN,
+      hasDurationField,
+      'food.errors.duration',
+    ),
+    amountText: createQuantitySchema(AMOUNT_RANGE_ML, hasAmountField, 'food.errors.amount'),
+    start: createStartSchema({ children, storedLog, now }).test(
+      'maxElapsed',
+      'food.errors.timerTooLong',
+      (start, { parent }) => !isForgottenFeedTimer(parent, now),
+    ),
+    note: noteSchema,
+  });
+}
