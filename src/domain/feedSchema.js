@@ -5,7 +5,6 @@ import { trimToNull } from '../utils/text';
 import {
   AMOUNT_RANGE_ML,
   DURATION_RANGE_MIN,
-  finishFeed,
   getFeedType,
   isForgottenFeedTimer,
   suggestBreastKind,
@@ -33,12 +32,10 @@ export function getNewFeedFormValues({ childId, kind, status, now }) {
   };
 }
 
-/** A running timer proposes its elapsed minutes. A forgotten one opens stopped, without them. */
+/** A forgotten timer opens stopped, with a blank duration. */
 export function getStoredFeedFormValues(storedLog, now) {
-  const { id, childId, kind, start, amountMl, note } = storedLog;
+  const { id, childId, kind, start, durationMin, amountMl, note } = storedLog;
   const type = getFeedType(kind);
-  const isRunning = storedLog.isRunning && !isForgottenFeedTimer(storedLog, now);
-  const { durationMin } = isRunning ? finishFeed(storedLog, now) : storedLog;
   return {
     id,
     childId,
@@ -47,7 +44,7 @@ export function getStoredFeedFormValues(storedLog, now) {
     start,
     durationText: String(durationMin ?? ''),
     amountText: String(amountMl ?? ''),
-    isRunning,
+    isRunning: storedLog.isRunning && !isForgottenFeedTimer(storedLog, now),
     note: note ?? '',
   };
 }

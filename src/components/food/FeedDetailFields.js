@@ -7,11 +7,14 @@ import {
   DURATION_PRESETS_MIN,
   DURATION_RANGE_MIN,
   FEED_TYPES,
+  finishFeed,
   listAmountPresets,
 } from '../../domain/feedLog';
+import { parseQuantity } from '../../domain/feedSchema';
 import { Card } from '../Card';
 import { ChoiceGroup } from '../ChoiceGroup';
 import { FormField } from '../form/FormField';
+import { DurationCard } from '../log/DurationCard';
 import { TimerStateField } from '../log/TimerStateField';
 import { SegmentedCard } from '../SegmentedCard';
 import { QuantityField } from './QuantityField';
@@ -34,8 +37,30 @@ export function FeedTypeField() {
   );
 }
 
-/** `hasTimer` offers to keep or stop the stored timer; `isRunning` is the current choice. */
-export function BreastFields({ child, hasTimer, isRunning }) {
+/** Keeps or stops the stored breast timer. */
+export function FeedTimerFields({ child, values }) {
+  const { t } = useTranslation();
+
+  return (
+    <DurationCard
+      icon={LOG_ICONS.breast}
+      accent="food"
+      label={t('food.elapsed')}
+      timerStart={values.isRunning ? values.start : null}
+      minutes={parseQuantity(values.durationText)}
+    >
+      <TimerStateField
+        child={child}
+        accent="food"
+        runningLabel={t('food.running')}
+        finishedLabel={t('food.finished')}
+        getFinishedValues={(now) => ({ durationText: String(finishFeed(values, now).durationMin) })}
+      />
+    </DurationCard>
+  );
+}
+
+export function BreastFields({ isRunning }) {
   const { t } = useTranslation();
   const options = BREAST_KINDS.map((kind) => ({
     value: kind,
@@ -44,14 +69,6 @@ export function BreastFields({ child, hasTimer, isRunning }) {
 
   return (
     <Card>
-      {hasTimer && (
-        <TimerStateField
-          child={child}
-          accent="food"
-          runningLabel={t('food.running')}
-          finishedLabel={t('food.finished')}
-        />
-      )}
       <FormField name="breastKind" label={t('food.side')}>
         {({ value, onChange }) => (
           <ChoiceGroup

@@ -4,19 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { LOG_ICONS } from '../../constants/logIcons';
 import { MS_PER_MINUTE } from '../../constants/time';
 import { getFeedType } from '../../domain/feedLog';
-import { useFeedActions } from '../../hooks/useFeedActions';
 import { useNow } from '../../hooks/useNow';
 import { formatLastFeed, formatRunningFeed } from '../../i18n/formatLog';
-import { useGetFeedStatusQuery } from '../../store/feedEndpoints';
 import { HomeTile } from '../log/HomeTile';
 import { QueryTile } from '../log/QueryTile';
 import { QuickFeedSheet } from './QuickFeedSheet';
 
-export function FoodTile({ child }) {
+/** `statusQuery` comes from `useGetFeedStatusQuery`, and `actions` from `useFeedActions`. */
+export function FoodTile({ child, statusQuery, actions }) {
   const { t } = useTranslation();
   const now = useNow(MS_PER_MINUTE);
-  const statusQuery = useGetFeedStatusQuery(child.id);
-  const actions = useFeedActions(child);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const status = statusQuery.currentData;
   const icon = LOG_ICONS[getFeedType(status?.lastLog?.kind ?? 'bottle')];

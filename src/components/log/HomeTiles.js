@@ -1,21 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useFeedActions } from '../../hooks/useFeedActions';
+import { useSurfaceStyle } from '../../hooks/useSurfaceStyle';
+import { useGetFeedStatusQuery } from '../../store/feedEndpoints';
 import { FoodTile } from '../food/FoodTile';
-import { HomeSwitchSideButton } from '../food/HomeSwitchSideButton';
+import { SwitchSideButton } from '../food/SwitchSideButton';
 import { GrowthTile } from '../growth/GrowthTile';
 import { SleepTile } from '../sleep/SleepTile';
 
+/** Give it the child's id as `key`, so that a tap for one twin does not guard those for the other. */
 export function HomeTiles({ child }) {
-  // The key resets the guard against repeated taps, so a twin's timer can be started at once.
+  const surfaceStyle = useSurfaceStyle();
+  const feedStatusQuery = useGetFeedStatusQuery(child.id);
+  const feedActions = useFeedActions(child);
+  const runningFeedLog = feedStatusQuery.currentData?.runningLog;
+
   return (
-    <View key={child.id} style={styles.container}>
+    <View style={styles.container}>
       <View style={styles.row}>
         <SleepTile child={child} />
-        <FoodTile child={child} />
+        <FoodTile child={child} statusQuery={feedStatusQuery} actions={feedActions} />
         <GrowthTile child={child} />
       </View>
-      <HomeSwitchSideButton child={child} />
+      {runningFeedLog && (
+        <SwitchSideButton runningLog={runningFeedLog} actions={feedActions} style={surfaceStyle} />
+      )}
     </View>
   );
 }

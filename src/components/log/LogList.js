@@ -34,7 +34,8 @@ export function LogList({
         keyExtractor={(day) => day.date}
         {...listProps}
       />
-      <AddButton label={addLabel} onPress={onAdd} />
+      {/* The empty state has its own add button. */}
+      {days.length > 0 && <AddButton label={addLabel} onPress={onAdd} />}
     </>
   );
 }

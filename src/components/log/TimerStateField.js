@@ -4,14 +4,21 @@ import { ChoiceGroup } from '../ChoiceGroup';
 import { FormField } from '../form/FormField';
 import { useSetFormValues } from './useSetFormValues';
 
-/** Chooses whether the log is saved as a running timer or as finished. */
-export function TimerStateField({ child, accent, runningLabel, finishedLabel }) {
+/**
+ * Chooses whether the log is saved as a running timer or as finished. Changing to finished also
+ * sets the form values that the optional `getFinishedValues(now)` returns.
+ */
+export function TimerStateField({ child, accent, runningLabel, finishedLabel, getFinishedValues }) {
   const { t } = useTranslation();
   const setFormValues = useSetFormValues();
   const options = [
     { value: true, label: runningLabel },
     { value: false, label: finishedLabel },
   ];
+
+  function changeState(isRunning) {
+    setFormValues({ isRunning, ...(!isRunning && getFinishedValues?.(Date.now())) });
+  }
 
   return (
     <FormField name="isRunning" errorValues={{ name: child.name }}>
@@ -21,7 +28,7 @@ export function TimerStateField({ child, accent, runningLabel, finishedLabel }) 
           accent={accent}
           options={options}
           value={value}
-          onChange={(isRunning) => setFormValues({ isRunning })}
+          onChange={(isRunning) => isRunning !== value && changeState(isRunning)}
         />
       )}
     </FormField>

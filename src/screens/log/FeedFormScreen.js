@@ -3,7 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { BottleFields, BreastFields, FeedTypeField } from '../../components/food/FeedDetailFields';
+import {
+  BottleFields,
+  BreastFields,
+  FeedTimerFields,
+  FeedTypeField,
+} from '../../components/food/FeedDetailFields';
 import { FeedStartField } from '../../components/food/FeedStartField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -48,14 +53,9 @@ function FeedForm({ childId, kind, storedLog, runningLogs, status }) {
       onSubmit={(validValues) => saveFeedLog(toFeedLog(validValues)).unwrap()}
     >
       {isTimerForgotten && <Notice icon="timer-outline" message={t('food.forgotten')} />}
+      {defaultValues.isRunning && <FeedTimerFields child={child} values={values} />}
       {!hasTimer && <FeedTypeField />}
-      {values.type === 'breast' && (
-        <BreastFields
-          child={child}
-          hasTimer={defaultValues.isRunning}
-          isRunning={values.isRunning}
-        />
-      )}
+      {values.type === 'breast' && <BreastFields isRunning={values.isRunning} />}
       {values.type === 'bottle' && <BottleFields recentAmountsMl={status.recentAmountsMl} />}
       <Card>
         <FeedStartField child={child} values={values} />

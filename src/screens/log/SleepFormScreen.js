@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { DurationCard } from '../../components/log/DurationCard';
 import { LogChildField } from '../../components/log/LogChildField';
 import { TimerStateField } from '../../components/log/TimerStateField';
 import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
-import { SleepDurationCard } from '../../components/sleep/SleepDurationCard';
 import { SleepTimeFields } from '../../components/sleep/SleepTimeFields';
+import { LOG_ICONS } from '../../constants/logIcons';
+import { countMinutesBetween } from '../../domain/logTime';
 import { createSleepSchema, getSleepFormValues, toSleepLog } from '../../domain/sleepSchema';
 import { useChild, useChildren } from '../../hooks/useChildren';
 import { useOverlappingSleep } from '../../hooks/useOverlappingSleep';
@@ -35,6 +37,7 @@ function SleepForm({ childId, storedLog, runningLogs }) {
   const child = useChild(values.childId);
   const overlappingLog = useOverlappingSleep(values);
   const isNew = values.id === null;
+  const isUntouched = isNew && !form.formState.isDirty;
   const isTimerForgotten = hasTimer && !defaultValues.isRunning;
   const { name } = child;
 
@@ -47,7 +50,13 @@ function SleepForm({ childId, storedLog, runningLogs }) {
       onSubmit={(validValues) => saveSleepLog(toSleepLog(validValues)).unwrap()}
     >
       {isTimerForgotten && <Notice icon="timer-outline" message={t('sleep.forgotten', { name })} />}
-      <SleepDurationCard values={values}>
+      <DurationCard
+        icon={LOG_ICONS.sleep}
+        accent="sleep"
+        label={t('sleep.duration')}
+        timerStart={values.isRunning ? values.start : null}
+        minutes={countMinutesBetween(values.start, values.end)}
+      >
         {(isNew || defaultValues.isRunning) && (
           <TimerStateField
             child={child}
@@ -56,10 +65,10 @@ function SleepForm({ childId, storedLog, runningLogs }) {
             finishedLabel={t('sleep.finished')}
           />
         )}
-      </SleepDurationCard>
+      </DurationCard>
       <Card>
         <SleepTimeFields child={child} values={values} hasFixedStartDate={isTimerForgotten} />
-        {overlappingLog && (
+        {overlappingLog && !isUntouched && (
           <Notice
             accent="food"
             icon="layers-outline"

@@ -33,7 +33,7 @@ export function TimelineScreen({ navigation }) {
         currentMilestone={currentMilestone}
         onOpenMilestone={openMilestone}
       />
-      <HomeTiles child={child} />
+      <HomeTiles key={child.id} child={child} />
       <UpcomingVisitRow child={child} />
       <SectionHeading
         variant="heading"
