@@ -10,7 +10,7 @@ import { finishSleep, isForgottenSleepTimer, MAX_SLEEP_MS } from './sleepLog';
 const DEFAULT_SLEEP_MS = MS_PER_HOUR;
 
 /**
- * `storedLog` is null for a new sleep. While `isRunning` is true, `end` is only a proposal.
+ * `storedLog` is null for a new sleep. While `isRunning` is true, `end` is ignored.
  * A forgotten timer opens stopped at `now`, which is invalid until the user corrects it.
  */
 export function getSleepFormValues({ childId, storedLog, now }) {

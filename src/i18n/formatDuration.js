@@ -14,6 +14,14 @@ export function formatDuration(totalMinutes, { isCompact = false } = {}) {
   return i18n.t(isCompact ? 'duration.compact' : 'duration.full', { hours, minutes });
 }
 
+/** Returns the texts of a FigureRow item. Screen readers would read the compact "m" as metres. */
+export function formatDurationFigure(minutes) {
+  return {
+    value: formatDuration(minutes, { isCompact: true }),
+    spokenValue: formatDuration(minutes),
+  };
+}
+
 /** "0:42:08". A negative `durationMs`, which a clock set back can cause, shows as zero. */
 export function formatStopwatch(durationMs) {
   const elapsedMs = Math.max(0, durationMs);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
 import { EMPTY_FEED_TOTALS, groupFeedPagesByDay } from '../../domain/feedTotals';
 import { useToday } from '../../hooks/useToday';
-import { formatDuration } from '../../i18n/formatDuration';
+import { formatDurationFigure } from '../../i18n/formatDuration';
 import { formatAmount } from '../../i18n/formatLog';
 import {
   useGetFeedPagesInfiniteQuery,
@@ -24,7 +24,7 @@ function FeedOverview({ totals: { feedCount, durationMin, amountMl } = EMPTY_FEE
   const { t } = useTranslation();
   const figures = [
     { label: t('food.feedsToday'), value: String(feedCount) },
-    { label: t('food.types.breast'), value: formatDuration(durationMin, { isCompact: true }) },
+    { label: t('food.types.breast'), ...formatDurationFigure(durationMin) },
     { label: t('food.types.bottle'), value: formatAmount(amountMl) },
   ];
 

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minWidth: '40%',
+    minWidth: '47%',
     maxWidth: '100%',
   },
   text: { flexShrink: 1 },

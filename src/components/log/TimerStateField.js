@@ -6,7 +6,7 @@ import { useSetFormValues } from './useSetFormValues';
 
 /**
  * Chooses whether the log is saved as a running timer or as finished. Changing to finished also
- * sets the form values that the optional `getFinishedValues(now)` returns.
+ * sets the form values that `getFinishedValues(now)` returns.
  */
 export function TimerStateField({ child, accent, runningLabel, finishedLabel, getFinishedValues }) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function TimerStateField({ child, accent, runningLabel, finishedLabel, ge
   ];
 
   function changeState(isRunning) {
-    setFormValues({ isRunning, ...(!isRunning && getFinishedValues?.(Date.now())) });
+    setFormValues({ isRunning, ...(!isRunning && getFinishedValues(Date.now())) });
   }
 
   return (

@@ -5,7 +5,7 @@ import { MS_PER_MINUTE } from '../../constants/time';
 import { summarizeSleep } from '../../domain/sleepTotals';
 import { useNow } from '../../hooks/useNow';
 import { useToday } from '../../hooks/useToday';
-import { formatDuration } from '../../i18n/formatDuration';
+import { formatDurationFigure } from '../../i18n/formatDuration';
 import { FigureRow } from '../FigureRow';
 
 /** `sleepLogs` are those of the last seven days. */
@@ -14,14 +14,13 @@ export function SleepFigures({ sleepLogs }) {
   const today = useToday();
   const now = useNow(MS_PER_MINUTE);
   const summary = summarizeSleep(sleepLogs, { ...getWeekRange(today), now });
-  const formatFigure = (minutes) => formatDuration(minutes ?? 0, { isCompact: true });
 
   return (
     <FigureRow
       figures={[
-        { label: t('common.today'), value: formatFigure(summary.minutesByDay[today]) },
-        { label: t('sleep.average'), value: formatFigure(summary.averageMinutes) },
-        { label: t('sleep.longest'), value: formatFigure(summary.longestMinutes) },
+        { label: t('common.today'), ...formatDurationFigure(summary.minutesByDay[today] ?? 0) },
+        { label: t('sleep.average'), ...formatDurationFigure(summary.averageMinutes ?? 0) },
+        { label: t('sleep.longest'), ...formatDurationFigure(summary.longestMinutes ?? 0) },
       ]}
     />
   );

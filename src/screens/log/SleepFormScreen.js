@@ -12,7 +12,7 @@ import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
 import { SleepTimeFields } from '../../components/sleep/SleepTimeFields';
 import { LOG_ICONS } from '../../constants/logIcons';
-import { countMinutesBetween } from '../../domain/logTime';
+import { countMinutesBetween, floorToMinute } from '../../domain/logTime';
 import { createSleepSchema, getSleepFormValues, toSleepLog } from '../../domain/sleepSchema';
 import { useChild, useChildren } from '../../hooks/useChildren';
 import { useOverlappingSleep } from '../../hooks/useOverlappingSleep';
@@ -63,6 +63,7 @@ function SleepForm({ childId, storedLog, runningLogs }) {
             accent="sleep"
             runningLabel={t('sleep.running')}
             finishedLabel={t('sleep.finished')}
+            getFinishedValues={(now) => ({ end: floorToMinute(now) })}
           />
         )}
       </DurationCard>
