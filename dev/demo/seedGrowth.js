@@ -41,7 +41,7 @@ function listEntryAges(child, today, entryCount) {
 async function seedChildGrowth(database, child, now, entryCount) {
   for (const [index, ageDays] of listEntryAges(child, toCalendarDate(now), entryCount).entries()) {
     const date = addCalendarDays(child.birthDate, ageDays);
-    const percentileOffset = PERCENTILE_VARIATION * Math.sin(index - 1);
+    const percentileOffset = PERCENTILE_VARIATION * Math.sin(Math.sqrt(ageDays));
     const getValue = (measure) => estimateValue(child, measure, date, percentileOffset);
     await upsertGrowthEntry(database, {
       id: `${child.id}-growth-${index}`,

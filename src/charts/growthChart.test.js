@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildChild } from '../../test/builders/buildChild';
 import { addCalendarDays } from '../utils/calendarDate';

@@ -7,11 +7,13 @@ import { CURVE_PERCENTILES } from './growthCurves';
 
 /** Distances in multiples of the font size. */
 const CENTER_TO_BASELINE_EM = 0.35;
-const LABEL_GAP_EM = 0.6;
+const VALUE_LABEL_GAP_EM = 0.85;
+const CURVE_LABEL_GAP_EM = 0.3;
+const DUE_DATE_BASELINE_EM = 1.6;
 const AGE_BASELINE_EM = 1.65;
 
 export function buildValueLabels(measure, { plot, scaleValue, valueTicks }, fontSize) {
-  const x = plot.left - LABEL_GAP_EM * fontSize;
+  const x = plot.left - VALUE_LABEL_GAP_EM * fontSize;
   const tickLabels = valueTicks.map((value) => ({
     text: formatNumber(value),
     x,
@@ -33,9 +35,14 @@ export function buildAgeLabels(ageRange, { plot, scaleAge }, fontSize) {
   }));
 }
 
-export function buildDueDateLabel(ageDays, { scaleAge }, fontSize) {
-  const y = fontSize * (1 + LABEL_GAP_EM);
-  return { text: i18n.t('growth.chart.dueDate'), x: scaleAge(ageDays), y, anchor: 'start' };
+export function buildDueDateLabel(ageDays, { plot, scaleAge }, fontSize) {
+  const x = scaleAge(ageDays);
+  return {
+    text: i18n.t('growth.chart.dueDate'),
+    x,
+    y: DUE_DATE_BASELINE_EM * fontSize,
+    anchor: x < (plot.left + plot.right) / 2 ? 'start' : 'end',
+  };
 }
 
 /** Moves the five labels apart, outwards from the median, when an outlier compresses the curves. */
@@ -51,7 +58,7 @@ export function buildCurveLabels(lastSample, { plot, scaleAge, scaleValue }, fon
   const positions = spreadLabelPositions(lastSample.values.map(scaleValue), plot, fontSize);
   return CURVE_PERCENTILES.map((percentile, index) => ({
     text: String(percentile),
-    x: scaleAge(lastSample.ageDays) + LABEL_GAP_EM * fontSize,
+    x: scaleAge(lastSample.ageDays) + CURVE_LABEL_GAP_EM * fontSize,
     y: positions[index] + CENTER_TO_BASELINE_EM * fontSize,
     anchor: 'start',
   }));

@@ -4,7 +4,7 @@ import { calculateValueAtPercentile } from '../domain/growthPercentile';
 import { MAX_REFERENCE_AGE_DAYS } from '../domain/growthReference';
 
 /** Space for labels around the plot, in multiples of the font size. */
-const MARGINS_EM = { top: 2.25, right: 1.9, bottom: 2.1, left: 2.5 };
+const MARGINS_EM = { top: 2.25, right: 1.9, bottom: 2.1, left: 2.75 };
 const VALUE_TICK_SPACING_EM = 3;
 
 /** Without curves the axis spans the usual sizes of both sexes, so a small change looks small. */

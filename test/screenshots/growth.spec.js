@@ -4,10 +4,12 @@ async function openGrowthLog(app, demoOptions) {
   await app.openDemo(demoOptions);
   await app.pressTab(app.t('tabs.log'));
   await app.pressTab(app.t('log.segments.growth'));
+  await app.page.getByLabel(app.t('growth.list.openChart')).waitFor();
 }
 
-function openChart(app) {
-  return app.pressButton(app.t('growth.list.openChart'));
+async function openChart(app) {
+  await app.pressButton(app.t('growth.list.openChart'));
+  await app.page.getByLabel(app.t('growth.chart.ageRange')).waitFor();
 }
 
 test('growth log and chart', async ({ app, page, captureScreen }) => {
@@ -25,6 +27,13 @@ test('growth log and chart', async ({ app, page, captureScreen }) => {
   await captureScreen('growth-chart-head', { isFullHeight: true });
 });
 
+test('growth log of a three-year-old', async ({ app, page, captureScreen }) => {
+  await openGrowthLog(app);
+  await app.switchChild('Emil');
+  await page.getByText(app.t('growth.measures.height')).first().waitFor();
+  await captureScreen('growth-log-three-years');
+});
+
 test('first measurement', async ({ app, page, captureScreen }) => {
   await openGrowthLog(app, { hasRecords: false });
   await captureScreen('growth-empty');
@@ -37,9 +46,10 @@ test('first measurement', async ({ app, page, captureScreen }) => {
   await app.typeText(app.t('growth.form.labels.head'), '3.8.5');
   await app.pressButton(app.t('growth.form.submit'));
   await page.getByText(app.t('growth.checkMeasurement')).waitFor();
-  await captureScreen('growth-form-invalid', { isFullHeight: true });
+  await captureScreen('growth-form-invalid');
   await app.typeText(app.t('growth.form.labels.head'), '38,5');
   await app.pressButton(app.t('growth.form.submit'));
+  await page.getByLabel(app.t('growth.chart.selected')).waitFor();
   await captureScreen('growth-chart-one-point');
 });
 

@@ -7,6 +7,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { MEASURES } from '../../domain/growthMeasures';
 import { useToday } from '../../hooks/useToday';
 import { formatMeasureName } from '../../i18n/formatGrowth';
+import { Footnote } from '../Footnote';
 import { SectionHeading } from '../SectionHeading';
 import { SegmentedCard } from '../SegmentedCard';
 import { GrowthChartCard } from './GrowthChartCard';
@@ -64,6 +65,8 @@ export function GrowthChartList({ child, entries, initialMeasure, initialEntryId
       )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={hasPercentiles ? <Footnote text={t('growth.notes.percentile')} /> : null}
+      ListFooterComponentStyle={styles.footer}
       windowSize={5}
       contentContainerStyle={styles.content}
     />
@@ -72,5 +75,6 @@ export function GrowthChartList({ child, entries, initialMeasure, initialEntryId
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, marginBottom: SPACING.md },
+  footer: { marginTop: SPACING.md },
   content: { padding: SPACING.lg, paddingTop: SPACING.xs },
 });

@@ -9,7 +9,11 @@ import { useShowSnackbar } from '../../context/SnackbarContext';
 import { listEntryMeasurements } from '../../domain/growthMeasurements';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/formatDate';
-import { formatMeasurement, formatMeasurementAges } from '../../i18n/formatGrowth';
+import {
+  formatMeasurement,
+  formatMeasurementAges,
+  formatMeasureName,
+} from '../../i18n/formatGrowth';
 import { useDeleteGrowthEntryMutation } from '../../store/growthEndpoints';
 import { joinWithDot } from '../../utils/text';
 import { IconBadge } from '../IconBadge';
@@ -17,6 +21,7 @@ import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { RecordMenu } from '../RecordMenu';
 import { MeasurementFigure } from './MeasurementFigure';
+import { OutlierTag } from './OutlierTag';
 
 export const GrowthEntryCard = memo(function GrowthEntryCard({ child, entry }) {
   const { t } = useTranslation();
@@ -25,6 +30,7 @@ export const GrowthEntryCard = memo(function GrowthEntryCard({ child, entry }) {
   const [deleteGrowthEntry] = useDeleteGrowthEntryMutation();
   const dateText = formatDate(entry.date, useToday());
   const measurements = listEntryMeasurements(child, entry);
+  const outliers = measurements.filter(({ isOutlier }) => isOutlier);
 
   function openForm() {
     navigation.navigate(ROUTES.growthForm, { childId: child.id, growthEntryId: entry.id });
@@ -64,14 +70,19 @@ export const GrowthEntryCard = memo(function GrowthEntryCard({ child, entry }) {
         subtitle={formatMeasurementAges(child, entry.date)}
         control={menu}
       />
-      <View style={styles.figures}>
-        {measurements.map((measurement) => (
-          <MeasurementFigure
-            key={measurement.measure}
-            child={child}
-            measurement={measurement}
-            onPress={() => openChart(measurement.measure)}
-          />
+      <View style={styles.body}>
+        <View style={styles.figures}>
+          {measurements.map((measurement) => (
+            <MeasurementFigure
+              key={measurement.measure}
+              child={child}
+              measurement={measurement}
+              onPress={() => openChart(measurement.measure)}
+            />
+          ))}
+        </View>
+        {outliers.map(({ measure }) => (
+          <OutlierTag key={measure} measureName={formatMeasureName(measure, child, entry.date)} />
         ))}
       </View>
     </ListCard>
@@ -79,10 +90,6 @@ export const GrowthEntryCard = memo(function GrowthEntryCard({ child, entry }) {
 });
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: SPACING.sm,
-    paddingVertical: SPACING.md,
-  },
+  body: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
 });

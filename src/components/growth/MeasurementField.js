@@ -1,6 +1,8 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { assessMeasurement, getMeasureTermId } from '../../domain/growthMeasurements';
 import { parseMeasurement } from '../../domain/parseMeasurement';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -16,7 +18,8 @@ const OUTLIER_DEBOUNCE_MS = 800;
 
 export function MeasurementField({ child, measure }) {
   const { t } = useTranslation();
-  const { formState, trigger } = useFormContext();
+  const { trigger } = useFormContext();
+  const { isSubmitted } = useFormState();
   const fieldName = `${measure}Text`;
   const [text, date] = useWatch({ name: [fieldName, 'date'] });
   const isTyping = useDebouncedValue(text, OUTLIER_DEBOUNCE_MS) !== text;
@@ -27,20 +30,16 @@ export function MeasurementField({ child, measure }) {
 
   // react-hook-form revalidates only the changed field, but "at least one" spans all three.
   function revalidateForm() {
-    if (formState.isSubmitted) {
+    if (isSubmitted) {
       trigger();
     }
   }
 
   return (
     <>
-      <FormField
-        name={fieldName}
-        label={label}
-        hint={!isConverted && t(`growth.form.hints.${termId}`)}
-      >
+      <FormField name={fieldName} label={label} hint={t(`growth.form.hints.${termId}`)}>
         {({ value: fieldText, onChange, onBlur, hasError }) => (
-          <>
+          <View style={styles.box}>
             <TextBox
               label={label}
               value={fieldText}
@@ -53,12 +52,14 @@ export function MeasurementField({ child, measure }) {
               }}
               onBlur={onBlur}
             />
-            {isConverted && (
-              <AppText aria-live="polite" variant="labelStrong" color="growth">
-                {`= ${formatMeasurement(measurement)}`}
-              </AppText>
-            )}
-          </>
+            <View aria-live="polite" style={styles.conversion}>
+              {isConverted && (
+                <AppText variant="labelStrong" color="growth">
+                  {`= ${formatMeasurement(measurement)}`}
+                </AppText>
+              )}
+            </View>
+          </View>
         )}
       </FormField>
       {measurement?.isOutlier && !isTyping && (
@@ -70,3 +71,9 @@ export function MeasurementField({ child, measure }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
+  // Inside the box, because the keyboard can cover everything below the focused field.
+  conversion: { position: 'absolute', right: SPACING.md, pointerEvents: 'none' },
+});

@@ -9,7 +9,7 @@ import {
 } from '../../i18n/formatGrowth';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
-import { OutlierTag } from './OutlierTag';
+import { OUTLIER_ACCENT } from './OutlierTag';
 
 /** One value of a growth entry with its percentile: a third of the card, or more if it needs it. */
 export function MeasurementFigure({ child, measurement, onPress }) {
@@ -32,15 +32,14 @@ export function MeasurementFigure({ child, measurement, onPress }) {
       </AppText>
       <AppText variant="bodyStrong">{valueText}</AppText>
       {percentileLabel && (
-        <AppText variant="caption" color="growth">
+        <AppText variant="caption" color={isOutlier ? OUTLIER_ACCENT : 'growth'}>
           {percentileLabel}
         </AppText>
       )}
-      {isOutlier && <OutlierTag />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { minWidth: '33%', maxWidth: '100%', paddingRight: SPACING.sm },
+  figure: { minWidth: '33%', maxWidth: '100%', paddingRight: SPACING.xs },
 });
