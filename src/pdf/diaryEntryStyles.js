@@ -54,7 +54,8 @@ export const ENTRY_STYLES = css`
   }
   .photo-row {
     position: relative;
-    margin-top: 1.2%;
+    width: var(--rowWidth);
+    margin: 1.2% auto 0;
   }
   .first-row {
     margin-top: 0.8rem;
@@ -75,6 +76,10 @@ export const ENTRY_STYLES = css`
     color: var(--textMuted);
   }
   @media screen {
+    /* A phone is half as wide as the page. */
+    .photo-row {
+      width: min(100%, 2 * var(--rowWidth));
+    }
     .entry h3 {
       font-size: 1.4rem;
     }

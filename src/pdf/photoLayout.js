@@ -34,7 +34,7 @@ function getFullWidthHeight(columns) {
 function layOutRow(columns) {
   const height = Math.min(getFullWidthHeight(columns), MAX_ROW_HEIGHT);
   const frames = [];
-  let left = (1 - getRowWidth(columns, height)) / 2;
+  let left = 0;
   for (const column of columns) {
     const width = getColumnWidth(column, height);
     let top = 0;
@@ -45,7 +45,7 @@ function layOutRow(columns) {
     }
     left += width + GAP;
   }
-  return { height, frames };
+  return { width: getRowWidth(columns, height), height, frames };
 }
 
 /** Cuts the strip of all photos into rows of similar width. Each photo goes where its centre is. */
@@ -66,7 +66,7 @@ function isCollageHeight(height) {
 }
 
 /**
- * Returns rows of `{ height, frames }`, where a frame is `{ photo, left, top, width, height }`.
+ * Returns rows of `{ width, height, frames }`. A frame is `{ photo, left, top, width, height }`.
  * Of three photos, the first is large beside the other two if their shapes allow it.
  */
 export function layOutPhotos(photos) {

@@ -24,9 +24,9 @@ it.each([
   expect(rows.map((row) => row.frames.length)).toEqual(expectedCounts);
 });
 
-it('centres a single photo', () => {
+it('limits the height of a single photo', () => {
   expect(layOutPhotos([PORTRAIT])[0].frames).toEqual([
-    { photo: PORTRAIT, left: 0.3125, top: 0, width: 0.375, height: 0.5 },
+    { photo: PORTRAIT, left: 0, top: 0, width: 0.375, height: 0.5 },
   ]);
 });
 

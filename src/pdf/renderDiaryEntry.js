@@ -24,12 +24,12 @@ function formatPercent(fraction) {
   return `${(fraction * 100).toFixed(2)}%`;
 }
 
-function renderFrame({ photo, left, top, width, height }, rowHeight) {
+function renderFrame({ photo, left, top, width, height }, row) {
   const style = [
-    `left: ${formatPercent(left)}`,
-    `top: ${formatPercent(top / rowHeight)}`,
-    `width: ${formatPercent(width)}`,
-    `height: ${formatPercent(height / rowHeight)}`,
+    `left: ${formatPercent(left / row.width)}`,
+    `top: ${formatPercent(top / row.height)}`,
+    `width: ${formatPercent(width / row.width)}`,
+    `height: ${formatPercent(height / row.height)}`,
   ].join('; ');
 
   if (photo.base64 === null) {
@@ -44,13 +44,13 @@ function renderFrame({ photo, left, top, width, height }, rowHeight) {
   />`;
 }
 
-function renderPhotoRow({ height, frames }, rowIndex) {
+function renderPhotoRow(row, rowIndex) {
   return html`
     <div
       class="${clsx('photo-row', 'unbreakable', rowIndex === 0 && 'first-row')}"
-      style="padding-bottom: ${formatPercent(height)}"
+      style="--rowWidth: ${formatPercent(row.width)}; aspect-ratio: ${row.width / row.height}"
     >
-      ${frames.map((frame) => renderFrame(frame, height))}
+      ${row.frames.map((frame) => renderFrame(frame, row))}
     </div>
   `;
 }
