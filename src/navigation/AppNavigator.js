@@ -13,6 +13,12 @@ import { STACK_SCREENS } from './screens';
 
 const Stack = createStackNavigator();
 
+/**
+ * A tapped reminder opens above a form and can lead back to the same entry. With an id, the open
+ * form comes to the front; a second form would later be overwritten by the first.
+ */
+const SCREEN_ID_GETTERS = { [ROUTES.diaryForm]: ({ params }) => params.entryId };
+
 export function AppNavigator() {
   const { colors, colorScheme, isMotionReduced } = useTheme();
   const { currentData: children, isError, refetch } = useGetChildrenQuery();
@@ -43,7 +49,12 @@ export function AppNavigator() {
           <>
             <Stack.Screen name={ROUTES.tabs} component={MainTabs} />
             {STACK_SCREENS.map(([name, component]) => (
-              <Stack.Screen key={name} name={name} component={component} />
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                getId={SCREEN_ID_GETTERS[name]}
+              />
             ))}
           </>
         )}

@@ -37,8 +37,8 @@ export function DiscardGuard({ hasChanges, isSaved, onDiscard, onKeepDraft }) {
   return (
     <ConfirmDialog
       icon="pencil-off-outline"
-      title={t('discard.title')}
-      message={t('discard.message')}
+      title={onKeepDraft ? t('discard.draftTitle') : t('discard.title')}
+      message={onKeepDraft ? t('discard.draftMessage') : t('discard.message')}
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
       alternative={onKeepDraft && { label: t('discard.keepDraft'), onPress: keepDraft }}

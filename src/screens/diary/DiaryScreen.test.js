@@ -129,3 +129,11 @@ describe('after a failed read', () => {
     expect(screen.getByText('On skis')).toBeOnTheScreen();
   });
 });
+
+it('opens the export for the active child', async () => {
+  await renderDiary([SMILE_ENTRY]);
+
+  await pressButton('Export as PDF');
+
+  expect(screen.getByRole('button', { name: 'Preview' })).toBeEnabled();
+});

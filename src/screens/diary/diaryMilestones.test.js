@@ -1,10 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildDiaryEntry } from '../../../test/builders/buildDiaryEntry';
-import { listSavedEntries, renderDiary, renderNewEntryForm } from '../../../test/diaryActions';
-import { pressButton, pressTab, typeText } from '../../../test/userActions';
+import {
+  listSavedEntries,
+  renderDiary,
+  renderEditForm,
+  renderNewEntryForm,
+} from '../../../test/diaryActions';
+import { pressButton, pressTab, typeText, waitForIdle } from '../../../test/userActions';
 import { listDiaryDrafts } from '../../database/diaryDraftRepository';
 import { upsertSkillObservation } from '../../database/skillObservationRepository';
+import { formatReminderId } from '../../domain/reminderId';
 import { getMilestone } from '../../domain/timeline';
 
 async function openCurrentMilestone() {
@@ -96,4 +102,38 @@ it('keeps an unfinished entry while another is added for the milestone', async (
   expect(await listDiaryDrafts(app.database)).toMatchObject([
     { content: { title: 'Unfinished', milestoneId: null } },
   ]);
+});
+
+describe('after a reminder has opened the milestone above a form', () => {
+  async function tapMilestoneReminder({ services }) {
+    const reminderId = formatReminderId({ subject: 'milestone', childId: 'nora', subjectId: 2 });
+    act(() => services.reminderScheduler.simulateTap(reminderId));
+    await waitForIdle();
+  }
+
+  it('returns to that form instead of editing its entry twice', async () => {
+    const app = await renderEditForm(buildDiaryEntry({ milestoneId: 2 }));
+    await typeText('Title', 'Two smiles');
+    await tapMilestoneReminder(app);
+    await pressButton(/^A real smile/);
+
+    await pressButton('Edit');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Two smiles');
+    expect(screen.getAllByLabelText('Title', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  it('keeps a separate draft for each new entry', async () => {
+    const app = await renderNewEntryForm();
+    await typeText('Title', 'First');
+    await tapMilestoneReminder(app);
+    await pressButton('Add diary entry for this milestone');
+
+    await typeText('Title', 'Second');
+
+    expect(await listDiaryDrafts(app.database)).toMatchObject([
+      { content: { title: 'Second' } },
+      { content: { title: 'First' } },
+    ]);
+  });
 });
