@@ -17,7 +17,7 @@ const LENGTH_UNITS = [
 ];
 const UNITS_BY_MEASURE = { weight: WEIGHT_UNITS, length: LENGTH_UNITS, head: LENGTH_UNITS };
 
-/** A word after the last digit, with the full stop of an abbreviation. */
+/** The last word, with the full stop of an abbreviation. Spaces or invisible marks may follow. */
 const UNIT_PATTERN = /([a-z]+)\.?(?=[^\w.,]*$)/;
 /** In "3.485 g" and "3,485 g" the mark separates thousands. */
 const GROUPED_GRAMS_PATTERN = /^(\s*\d{1,2})[.,](\d{3}\s*g)/;

@@ -89,7 +89,7 @@ export function GrowthChartCard({ child, chartState }) {
         />
       )}
       {isEmpty && (
-        <Button icon="plus" label={t('growth.list.addFirst')} onPress={() => openForm()} />
+        <Button icon="plus" label={t('growth.chart.addFirst')} onPress={() => openForm()} />
       )}
     </Card>
   );

@@ -2,7 +2,6 @@ import { MEASURES } from '../../domain/growthMeasures';
 import { useToday } from '../../hooks/useToday';
 import { formatShortDate } from '../../i18n/formatDate';
 import { formatMeasurement, formatMeasureName } from '../../i18n/formatGrowth';
-import { joinWithDot } from '../../utils/text';
 import { Card } from '../Card';
 import { FigureRow } from '../FigureRow';
 
@@ -12,7 +11,7 @@ function buildFigure(child, measure, latestValue, today) {
   }
   const { date, value } = latestValue;
   return {
-    label: joinWithDot([formatMeasureName(measure, child, date), formatShortDate(date, today)]),
+    label: `${formatMeasureName(measure, child, date)}\n${formatShortDate(date, today)}`,
     value: formatMeasurement({ measure, value }),
   };
 }

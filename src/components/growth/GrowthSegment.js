@@ -49,7 +49,7 @@ export function GrowthSegment({ child }) {
         illustration={<GrowthIllustration />}
         title={t('growth.list.emptyTitle')}
         message={t('growth.list.emptyMessage')}
-        actionLabel={t('growth.list.addFirst')}
+        actionLabel={t('growth.add')}
         onAction={openForm}
       />
       {chartButton}
@@ -66,7 +66,7 @@ export function GrowthSegment({ child }) {
         header={hasEntries ? header : null}
         emptyState={emptyState}
       />
-      <AddButton label={t('growth.add')} onPress={openForm} />
+      {hasEntries && <AddButton label={t('growth.add')} onPress={openForm} />}
     </>
   );
 }

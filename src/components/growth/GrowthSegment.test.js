@@ -15,7 +15,7 @@ import { listGrowthEntries } from '../../database/growthRepository';
 
 it('shows the first measurement after saving it', async () => {
   await openGrowthLog({ children: [buildChild({ sex: 'boy', birthDate: '2027-01-08' })] });
-  await pressButton('Add the first one');
+  await pressButton('Add measurement');
   await typeText('Weight (kg or g)', '3 485');
   await pressButton('Save measurement');
 

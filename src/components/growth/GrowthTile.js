@@ -8,14 +8,16 @@ import { formatMeasurement } from '../../i18n/formatGrowth';
 import { useGetLatestWeightQuery } from '../../store/growthEndpoints';
 import { joinWithDot } from '../../utils/text';
 import { HomeTile } from '../log/HomeTile';
+import { QueryTile } from '../log/QueryTile';
 
 export function GrowthTile({ child }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { currentData: latestWeight } = useGetLatestWeightQuery(child.id);
+  const query = useGetLatestWeightQuery(child.id);
+  const appearance = { icon: 'scale-bathroom', accent: 'growth', title: t('growth.title') };
 
-  function formatStatus() {
+  function formatStatus(latestWeight) {
     if (latestWeight === null) {
       return t('growth.tile.empty');
     }
@@ -27,13 +29,15 @@ export function GrowthTile({ child }) {
   }
 
   return (
-    <HomeTile
-      icon="scale-bathroom"
-      accent="growth"
-      title={t('growth.title')}
-      status={latestWeight === undefined ? '' : formatStatus()}
-      actionLabel={t('growth.add')}
-      onPress={() => navigation.navigate(ROUTES.growthForm, { childId: child.id })}
-    />
+    <QueryTile query={query} appearance={appearance}>
+      {(latestWeight) => (
+        <HomeTile
+          {...appearance}
+          status={formatStatus(latestWeight)}
+          actionLabel={t('growth.add')}
+          onPress={() => navigation.navigate(ROUTES.growthForm, { childId: child.id })}
+        />
+      )}
+    </QueryTile>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +23,9 @@ export function MeasurementField({ child, measure }) {
   const { isSubmitted } = useFormState();
   const fieldName = `${measure}Text`;
   const [text, date] = useWatch({ name: [fieldName, 'date'] });
-  const isTyping = useDebouncedValue(text, OUTLIER_DEBOUNCE_MS) !== text;
+  const debouncedText = useDebouncedValue(text, OUTLIER_DEBOUNCE_MS);
+  const [textAtBlur, setTextAtBlur] = useState(text);
+  const isTyping = text !== debouncedText && text !== textAtBlur;
   const { value, isConverted } = parseMeasurement(measure, text);
   const measurement = value === null ? null : assessMeasurement(child, { measure, date, value });
   const termId = getMeasureTermId(measure, child, date);
@@ -38,7 +41,7 @@ export function MeasurementField({ child, measure }) {
   return (
     <>
       <FormField name={fieldName} label={label} hint={t(`growth.form.hints.${termId}`)}>
-        {({ value: fieldText, onChange, onBlur, hasError }) => (
+        {({ value: fieldText, onChange, hasError }) => (
           <View style={styles.box}>
             <TextBox
               label={label}
@@ -50,7 +53,7 @@ export function MeasurementField({ child, measure }) {
                 onChange(newText);
                 revalidateForm();
               }}
-              onBlur={onBlur}
+              onBlur={() => setTextAtBlur(text)}
             />
             <View aria-live="polite" style={styles.conversion}>
               {isConverted && (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildChild, buildSibling } from '../../../test/builders/buildChild';
 import { buildGrowthEntry } from '../../../test/builders/buildGrowthEntry';
@@ -101,6 +101,13 @@ describe('a new measurement', () => {
     await typeText(WEIGHT_LABEL, '535');
 
     expect(screen.queryByText(/^Check the measurement/)).toBeNull();
+  });
+
+  it('asks to check an outlier as soon as the field loses focus', async () => {
+    await typeText(WEIGHT_LABEL, '535');
+    fireEvent(screen.getByLabelText(WEIGHT_LABEL), 'blur');
+
+    expect(screen.getByText(/^Check the measurement/)).toBeOnTheScreen();
   });
 
   it('saves an outlier', async () => {
