@@ -1,17 +1,16 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { listTwins } from '../domain/twins';
 import { useActiveChild, useChildren } from '../hooks/useChildren';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { AppText } from './AppText';
 import { ChildSwitcher } from './children/ChildSwitcher';
 import { HeaderBar } from './HeaderBar';
 import { TwinButton } from './log/TwinButton';
 
-const NARROW_SCREEN_WIDTH = 380;
-
 /** The header of a tab. `actions` are up to two raised IconButtons before the child switcher. */
 export function TabHeader({ title, actions }) {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const twins = listTwins(useActiveChild(), useChildren());
 
   // The actions take one slot and each twin another. The switcher reaches twins that do not fit.

@@ -1,22 +1,29 @@
 import vaccination from '../data/vaccination.json';
+import { addCalendarMonths } from '../utils/calendarDate';
 import { isOpen } from './visits';
 
-/** The age of the 3-month visit, the last at which any fever needs a doctor. */
-const INFANT_FEVER_MAX_DUE_AGE_DAYS = 91;
+/** A baby is "3 months or younger" until it turns 4 months. */
+const INFANT_FEVER_END_MONTH = 4;
+
+/** True while any fever needs a doctor. */
+export function isInfantFeverAge(child, date) {
+  return date < addCalendarMonths(child.birthDate, INFANT_FEVER_END_MONTH);
+}
 
 export function getVaccine(dose) {
   return vaccination.vaccines.find(({ id }) => dose.content.vaccines.includes(id));
 }
 
 /** Returns the lines that apply to the doses of `visit`, as lists of `{ en, nb }` texts. */
-export function getVaccinationGuidance(visit) {
-  const { vaccines, dueAgeDays } = visit.content;
+export function getVaccinationGuidance(child, visit) {
+  const { vaccines } = visit.content;
   const selectTexts = (lines) =>
     lines
       .filter((line) => line.vaccines.some((vaccineId) => vaccines.includes(vaccineId)))
       .map((line) => line.text);
-  const infantAdvice =
-    dueAgeDays <= INFANT_FEVER_MAX_DUE_AGE_DAYS ? [vaccination.infantFeverAdvice] : [];
+  const infantAdvice = isInfantFeverAge(child, visit.dueDate)
+    ? [vaccination.infantFeverAdvice]
+    : [];
 
   return {
     preparations: selectTexts(vaccination.preparations),

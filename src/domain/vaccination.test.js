@@ -1,9 +1,11 @@
+import { buildChild } from '../../test/builders/buildChild';
 import { buildVisitItem } from '../../test/builders/buildVisit';
 import {
   canEditDoseAppointment,
   exceedsAgeLimit,
   findDoseBookedTooLate,
   getVaccinationGuidance,
+  isInfantFeverAge,
   listVaccinationNotes,
 } from './vaccination';
 
@@ -68,9 +70,18 @@ describe('canEditDoseAppointment', () => {
   });
 });
 
+describe('isInfantFeverAge', () => {
+  it.each([
+    ['2027-02-27', true],
+    ['2027-02-28', false],
+  ])('for a birth on 2026-10-30 is, on %s, %s', (date, expected) => {
+    expect(isInfantFeverAge(buildChild(), date)).toBe(expected);
+  });
+});
+
 describe('getVaccinationGuidance', () => {
   function getEnglishText(visitId, sectionName) {
-    const guidance = getVaccinationGuidance(buildVisitItem(visitId).visit);
+    const guidance = getVaccinationGuidance(buildChild(), buildVisitItem(visitId).visit);
     return guidance[sectionName].map(({ en }) => en).join('\n');
   }
 

@@ -38,7 +38,9 @@ test('health tab, visit and forms', async ({ app, captureScreen }) => {
 });
 
 test('visit that is due today', async ({ app, captureScreen }) => {
-  await openHealthTab(app, { babyOverrides: { birthDate: '2026-10-09' } });
+  await app.openDemo({ babyOverrides: { birthDate: '2026-10-09' } });
+  await captureScreen('timeline-upcoming-visit');
+  await app.pressTab(app.t('tabs.health'));
   await captureScreen('health-today');
   await app.pressControl('checkbox', getLabel(app, 'visit-3-months'));
   await captureScreen('health-today-ticked');

@@ -2,18 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ROUTES } from '../../constants/routes';
+import { isInfantFeverAge } from '../../domain/vaccination';
 import { useToday } from '../../hooks/useToday';
-import { addCalendarMonths } from '../../utils/calendarDate';
 import { Notice } from '../Notice';
-
-/** A baby is "3 months or younger" until it turns 4 months. */
-const INFANT_FEVER_END_MONTH = 4;
 
 export function IllnessNotice({ child }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const isInfant = today < addCalendarMonths(child.birthDate, INFANT_FEVER_END_MONTH);
+  const isInfant = isInfantFeverAge(child, today);
 
   return (
     <Notice

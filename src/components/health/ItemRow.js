@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ROUTES } from '../../constants/routes';
 import { SPACING } from '../../constants/theme';
-import { exceedsAgeLimit, getVaccine } from '../../domain/vaccination';
+import { exceedsAgeLimit } from '../../domain/vaccination';
 import { useToday } from '../../hooks/useToday';
 import { formatItemSubtitle } from '../../i18n/formatVisit';
 import { localizeText } from '../../i18n/i18n';
@@ -12,16 +12,8 @@ import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { ListRow } from '../ListRow';
 import { AgeLimitNotice } from './AgeLimitNotice';
+import { getItemAppearance } from './getItemAppearance';
 import { ItemCheckbox } from './ItemCheckbox';
-
-const VACCINE_ROUTE_ICONS = { oral: 'eyedropper', injection: 'needle' };
-
-function ItemBadge({ item }) {
-  if (item.kind === 'checkup') {
-    return <IconBadge icon="stethoscope" />;
-  }
-  return <IconBadge icon={VACCINE_ROUTE_ICONS[getVaccine(item).route]} accent="growth" />;
-}
 
 /** A check-up or a dose. The row opens the completion form, and its checkbox ticks it. */
 export function ItemRow({ child, visit, item }) {
@@ -40,7 +32,7 @@ export function ItemRow({ child, visit, item }) {
     <View>
       <ListRow
         aria-label={[title, subtitle, item.note].filter(Boolean).join(', ')}
-        leading={<ItemBadge item={item} />}
+        leading={<IconBadge {...getItemAppearance(item)} />}
         title={title}
         subtitle={subtitle}
         control={<ItemCheckbox child={child} visit={visit} item={item} />}

@@ -16,18 +16,30 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { AgeLimitNotice } from './AgeLimitNotice';
+import { getItemAppearance } from './getItemAppearance';
 import { VisitRow } from './VisitRow';
 
-/** Asks what became of an open visit whose date has just passed. */
+/** Names a dose that Done also marks. */
+function DoseLine({ dose, today }) {
+  const { icon, accent } = getItemAppearance(dose);
+
+  return (
+    <View style={styles.doseLine}>
+      <Icon name={icon} color={accent} size={18} />
+      <AppText variant="label" style={styles.doseText}>
+        {joinWithDot([localizeText(dose.label), formatLastDate(dose, today)])}
+      </AppText>
+    </View>
+  );
+}
+
+/** Offers Done, New date and Not held for an open visit of the last 30 days. */
 export function RecentVisitCard({ child, visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { markVisitDone, skipVisit } = useCheckupActions(child);
   const today = useToday();
   const expiredDose = visit.doses.find((dose) => exceedsAgeLimit(dose, today));
-  const doseLines = visit.doses
-    .filter(isOpen)
-    .map((dose) => joinWithDot([localizeText(dose.label), formatLastDate(dose, today)]));
 
   function openAppointmentForm() {
     navigation.navigate(ROUTES.appointmentForm, { childId: child.id, checkupId: visit.id });
@@ -53,13 +65,8 @@ export function RecentVisitCard({ child, visit }) {
           accent="sleep"
           detail={t('health.recentQuestion')}
         />
-        {doseLines.map((doseLine) => (
-          <View key={doseLine} style={styles.doseLine}>
-            <Icon name="needle" color="growth" size={18} />
-            <AppText variant="label" style={styles.doseText}>
-              {doseLine}
-            </AppText>
-          </View>
+        {visit.doses.filter(isOpen).map((dose) => (
+          <DoseLine key={dose.id} dose={dose} today={today} />
         ))}
       </View>
       <View style={styles.actions}>

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
 export const REPEAT_TAP_INTERVAL_MS = 400;
 
@@ -8,12 +9,7 @@ export const REPEAT_TAP_INTERVAL_MS = 400;
  * card, the second would otherwise mark the visit that moves up under the finger.
  */
 export function RepeatTapGuard({ layoutKey, style, children }) {
-  const [stableKey, setStableKey] = useState(layoutKey);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setStableKey(layoutKey), REPEAT_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeout);
-  }, [layoutKey]);
+  const stableKey = useDebouncedValue(layoutKey, REPEAT_TAP_INTERVAL_MS);
 
   return (
     <View collapsable={false} style={[style, stableKey !== layoutKey && styles.blocked]}>

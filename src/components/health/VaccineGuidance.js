@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getVaccinationGuidance, getVaccine, listVaccinationNotes } from '../../domain/vaccination';
+import { isOpen } from '../../domain/visits';
 import { localizeText } from '../../i18n/i18n';
 import { AppText } from '../AppText';
 import { BulletList } from '../BulletList';
@@ -18,9 +19,9 @@ function TitledParagraph({ title, text }) {
 }
 
 /** For a visit with doses: what they protect against, and what to know before and after. */
-export function VaccineGuidance({ visit }) {
+export function VaccineGuidance({ child, visit }) {
   const { t } = useTranslation();
-  const { preparations, reactions, seekAdvice } = getVaccinationGuidance(visit);
+  const { preparations, reactions, seekAdvice } = getVaccinationGuidance(child, visit);
 
   return (
     <>
@@ -36,13 +37,15 @@ export function VaccineGuidance({ visit }) {
           {t('health.voluntaryNote')}
         </AppText>
       </SectionCard>
-      <SectionCard
-        title={t('health.sections.preparations')}
-        icon="lightbulb-on-outline"
-        accent="food"
-      >
-        <BulletList accent="food" items={preparations.map(localizeText)} />
-      </SectionCard>
+      {visit.doses.some(isOpen) && (
+        <SectionCard
+          title={t('health.sections.preparations')}
+          icon="lightbulb-on-outline"
+          accent="food"
+        >
+          <BulletList accent="food" items={preparations.map(localizeText)} />
+        </SectionCard>
+      )}
       <SectionCard title={t('health.sections.reactions')} icon="hand-heart-outline" accent="sleep">
         <BulletList accent="sleep" items={reactions.map(localizeText)} />
       </SectionCard>

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ROUTES } from '../../constants/routes';
 import { SPACING } from '../../constants/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useToday } from '../../hooks/useToday';
 import { formatItemStatus } from '../../i18n/formatVisit';
 import { localizeText } from '../../i18n/i18n';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Tag } from '../Tag';
 import { DateTile } from './DateTile';
@@ -14,6 +16,7 @@ import { DateTile } from './DateTile';
 /** Opens the visit screen. `detail` is a third line in the `accent` colour: a tag in a card header. */
 export function VisitRow({ child, visit, accent, detail, isCardHeader = false }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const title = localizeText(visit.label);
   const status = formatItemStatus(visit, useToday());
 
@@ -22,9 +25,13 @@ export function VisitRow({ child, visit, accent, detail, isCardHeader = false })
       aria-label={[title, status, detail].filter(Boolean).join(', ')}
       leading={<DateTile date={visit.date} accent={visit.state === 'done' ? 'growth' : accent} />}
       title={title}
-      titleVariant={isCardHeader ? 'heading' : 'bodyStrong'}
+      titleVariant={isCardHeader && !isNarrow ? 'heading' : 'bodyStrong'}
       subtitle={status}
-      trailingIcon="chevron-right"
+      trailing={
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="textMuted" />
+        </View>
+      }
       onPress={() => navigation.navigate(ROUTES.visit, { childId: child.id, visitId: visit.id })}
     >
       {isCardHeader && <Tag label={detail} accent={accent} style={styles.tag} />}
@@ -38,5 +45,7 @@ export function VisitRow({ child, visit, accent, detail, isCardHeader = false })
 }
 
 const styles = StyleSheet.create({
+  // The margins let "12-månederskontroll" fit on one line at 320 points.
+  chevron: { marginLeft: -SPACING.md, marginRight: -SPACING.xs },
   tag: { alignSelf: 'flex-start', marginTop: SPACING.xs },
 });

@@ -59,7 +59,7 @@ function VisitDetails({ child, visit }) {
         <VisitSummaryRow child={child} visit={visit} />
       </ListCard>
       <VisitTopics visit={visit} />
-      {hasDoses && <VaccineGuidance visit={visit} />}
+      {hasDoses && <VaccineGuidance child={child} visit={visit} />}
       <VaccinationNotes visit={visit} />
       {!hasDoses && <IllnessNotice child={child} />}
       <ProgrammeNotes child={child} />

@@ -64,3 +64,27 @@ it('books a dose that is still open once the check-up is ticked', async () => {
     screen.getByRole('button', { name: 'Six-in-one, dose 1, Tomorrow at 10:00' }),
   ).toBeOnTheScreen();
 });
+
+it.each([
+  ['6-week visit', /^Log that day’s measurements/, 'Date: 11 December 2026'],
+  ['3-month visit', /^Log today’s measurements/, 'Date: 8 January 2027'],
+])(
+  'opens the growth form from the %s on a date up to today',
+  async (label, rowLabel, expectedLabel) => {
+    await openVisit(label);
+
+    await pressButton(rowLabel);
+
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  },
+);
+
+it('opens the summary with the questions of its own visit', async () => {
+  await openVisit('4-month visit', {
+    records: { 'visit-4-months': { questionsText: 'Rolling over?' } },
+  });
+
+  await pressButton(/^Visit summary/);
+
+  expect(screen.getByTestId('html-preview').props.html).toContain('Rolling over?');
+});
