@@ -5,9 +5,11 @@ const PICTURE_PATHS = ['bath', 'smile', 'teddy', 'moon', 'pram'].map(
   (name) => `dev/demo/pictures/${name}.png`,
 );
 
-async function openDiary(app, demoOptions) {
+async function openDiary(app, demoOptions = { hasRecords: true }) {
   await app.openDemo(demoOptions);
   await app.pressTab(app.t('tabs.diary'));
+  const addLabel = app.t(demoOptions.hasRecords ? 'diary.newEntry' : 'diary.emptyAction');
+  await app.page.getByRole('button', { name: addLabel }).waitFor();
 }
 
 test('diary, entry and photo viewer', async ({ app, captureScreen }) => {
@@ -21,6 +23,18 @@ test('diary, entry and photo viewer', async ({ app, captureScreen }) => {
   await app.pressButton(app.t('common.cancel'));
   await app.pressButton(app.t('diary.photoPosition', { number: 3, total: 3 }));
   await captureScreen('diary-photo-viewer');
+});
+
+test('diary with missing photo files', async ({ app, page, captureScreen }) => {
+  await app.openDemo();
+  // The deletion completes when the next navigation closes the page's connection.
+  await page.evaluate(() => {
+    indexedDB.deleteDatabase('varde-demo-photos');
+  });
+  await openDiary(app);
+  await captureScreen('diary-missing-photos');
+  await app.pressButton(app.t('diary.photoCount', { count: 3 }));
+  await captureScreen('diary-entry-missing-photos');
 });
 
 test('diary search and linked entries', async ({ app, page, captureScreen }) => {

@@ -26,5 +26,5 @@ export function PhotoTile({ style, ...touchableProps }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { padding: SPACING.xs },
-  tile: { aspectRatio: 1, overflow: 'hidden', borderRadius: RADIUS.field },
+  tile: { width: '100%', aspectRatio: 1, overflow: 'hidden', borderRadius: RADIUS.field },
 });
