@@ -16,7 +16,7 @@ export const ROUTES = {
   sleepForm: 'SleepForm', // { childId, sleepLogId? }
   feedForm: 'FeedForm', // { childId, feedLogId?, kind? }
   growthForm: 'GrowthForm', // { childId, growthEntryId?, date? }
-  growthChart: 'GrowthChart', // { childId, measure? }
+  growthChart: 'GrowthChart', // { childId, measure?, growthEntryId? }
   diaryEntry: 'DiaryEntry', // { childId, entryId }
   diaryForm: 'DiaryForm', // { childId, entryId?, milestoneId?, title?, date? }
   photoViewer: 'PhotoViewer', // { entryId, photoIndex }
