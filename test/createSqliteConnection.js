@@ -4,6 +4,7 @@ import initSqlJs from 'sql.js';
 export async function createSqliteConnection(fileBytes) {
   const { Database } = await initSqlJs();
   const sqlite = new Database(fileBytes);
+  let isInTransaction = false;
 
   function selectRows(sql, parameters) {
     const statement = sqlite.prepare(sql, parameters);
@@ -35,15 +36,23 @@ export async function createSqliteConnection(fileBytes) {
     async withTransactionAsync(callback) {
       try {
         sqlite.exec('BEGIN');
+        isInTransaction = true;
         await callback();
         sqlite.exec('COMMIT');
       } catch (error) {
         sqlite.exec('ROLLBACK');
         throw error;
+      } finally {
+        isInTransaction = false;
       }
     },
-    /** Keeps the data, as closing a database file does. */
-    async closeAsync() {},
+    /** Keeps only committed data, as closing a database file does. */
+    async closeAsync() {
+      if (isInTransaction) {
+        sqlite.exec('ROLLBACK');
+        isInTransaction = false;
+      }
+    },
     /** Test only. sql.js reopens the database here, which resets its pragmas. */
     exportFileBytes: () => Buffer.from(sqlite.export()),
   };
