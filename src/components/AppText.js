@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 
-const FIXED_SIZE_PROPS = { allowFontScaling: false, testID: 'fixed-size-text' };
+export const FIXED_SIZE_PROPS = { allowFontScaling: false, testID: 'fixed-size-text' };
 
 /**
  * `variant` is a key of TYPOGRAPHY and `color` a key of the theme's colours.

@@ -6,14 +6,20 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 /** An outlined option or shortcut that shares a row equally with its siblings. */
-export function ChoiceButton({ label, isSelected = false, accent = 'primary', ...touchableProps }) {
+export function ChoiceButton({
+  label,
+  isSelected = false,
+  accent = 'primary',
+  style,
+  ...touchableProps
+}) {
   const { colors } = useTheme();
   const colorStyle = isSelected
     ? { borderColor: colors[accent], backgroundColor: colors[`${accent}Tint`] }
     : { borderColor: colors.divider };
 
   return (
-    <Touchable aria-label={label} style={[styles.button, colorStyle]} {...touchableProps}>
+    <Touchable aria-label={label} style={[styles.button, colorStyle, style]} {...touchableProps}>
       <AppText variant="labelStrong" color={isSelected ? accent : 'textMuted'} align="center">
         {label}
       </AppText>
@@ -23,7 +29,8 @@ export function ChoiceButton({ label, isSelected = false, accent = 'primary', ..
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     justifyContent: 'center',
     padding: SPACING.xs,
     borderWidth: 1,

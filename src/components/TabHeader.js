@@ -8,16 +8,18 @@ import { ChildSwitcher } from './children/ChildSwitcher';
 import { HeaderBar } from './HeaderBar';
 import { TwinButton } from './log/TwinButton';
 
+const MAX_SHORT_TITLE_LENGTH = 10;
+
 /** The header of a tab. `actions` are up to two raised IconButtons before the child switcher. */
 export function TabHeader({ title, actions }) {
   const isNarrow = useIsNarrowScreen();
   const twins = listTwins(useActiveChild(), useChildren());
 
-  // The actions take one slot and each twin another. The switcher reaches twins that do not fit.
+  // Actions or a long title take one slot, and each twin another. The switcher reaches the rest.
   const slotCount = isNarrow ? 1 : 2;
-  const actionSlotCount = actions ? 1 : 0;
-  const visibleTwins = twins.slice(0, slotCount - actionSlotCount);
-  const isCompact = (isNarrow && Boolean(actions)) || actionSlotCount + visibleTwins.length > 1;
+  const usedSlotCount = actions || title.length > MAX_SHORT_TITLE_LENGTH ? 1 : 0;
+  const visibleTwins = twins.slice(0, slotCount - usedSlotCount);
+  const isCompact = (isNarrow && Boolean(actions)) || usedSlotCount + visibleTwins.length > 1;
 
   return (
     <HeaderBar>

@@ -62,6 +62,7 @@ test('running and forgotten timers', async ({ app, captureScreen }) => {
   await app.pressButton(app.t('sleep.startTimer'));
   await waitForButton(app, app.t('sleep.stopTimer'));
   await waitForButton(app, app.t('food.stopTimer'));
+  await app.page.getByRole('button', { name: app.t('food.switchSide') }).scrollIntoViewIfNeeded();
   await captureScreen('home-timers');
 
   await app.openDemo({ now: LATER });

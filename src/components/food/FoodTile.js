@@ -52,7 +52,7 @@ export function FoodTile({ child, statusQuery, actions }) {
       {isSheetOpen && (
         <QuickFeedSheet
           child={child}
-          status={status}
+          initialStatus={status}
           actions={actions}
           onClose={() => setIsSheetOpen(false)}
         />

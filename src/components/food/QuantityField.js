@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { decrementQuantity, incrementQuantity } from '../../domain/feedLog';
 import { parseQuantity } from '../../domain/feedSchema';
-import { AppText } from '../AppText';
+import { AppText, FIXED_SIZE_PROPS } from '../AppText';
 import { ChoiceButton } from '../ChoiceButton';
 import { FormField } from '../form/FormField';
 import { TextBox } from '../form/TextBox';
@@ -44,6 +44,8 @@ function QuantityInput({ label, unit, range, presets, value, onChange, ...textBo
             selectTextOnFocus
             onChangeText={onChange}
             style={styles.input}
+            // The numeral is already larger than body text at 200%.
+            {...FIXED_SIZE_PROPS}
             {...textBoxProps}
           />
           <AppText variant="heading" color="textMuted" isFixedSize>
@@ -65,6 +67,7 @@ function QuantityInput({ label, unit, range, presets, value, onChange, ...textBo
             accent="food"
             isSelected={preset === quantity}
             onPress={() => setQuantity(preset)}
+            style={styles.preset}
           />
         ))}
       </View>
@@ -89,7 +92,15 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  value: { flex: 1, maxWidth: 170, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  input: { ...TYPOGRAPHY.numeral, flex: 1, minWidth: 0, padding: SPACING.xs, textAlign: 'center' },
-  presets: { flexDirection: 'row', gap: SPACING.sm },
+  value: { flex: 1, maxWidth: 170, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  input: {
+    ...TYPOGRAPHY.numeral,
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.xs,
+    textAlign: 'center',
+  },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  preset: { flexBasis: 'auto', minWidth: '17%' },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
@@ -5,19 +6,28 @@ import { Sheet } from '../overlay/Sheet';
 import { LastFeedText } from './LastFeedText';
 import { QuickFeedButtons } from './QuickFeedButtons';
 
+/** The sheet outlasts a double tap, because the snackbar's Undo appears right under Bottle. */
+const CLOSE_DELAY_MS = 300;
+
 /** `actions` come from `useFeedActions`. Every choice closes the sheet. */
-export function QuickFeedSheet({ child, status, actions, onClose }) {
+export function QuickFeedSheet({ child, initialStatus, actions, onClose }) {
   const { t } = useTranslation();
+  // The suggested side must not flip while the sheet closes.
+  const [status] = useState(initialStatus);
+
+  function closeAfterDelay() {
+    setTimeout(onClose, CLOSE_DELAY_MS);
+  }
 
   function openForm() {
-    onClose();
+    closeAfterDelay();
     actions.openForm();
   }
 
   return (
     <Sheet title={t('food.formTitle', { name: child.name })} onClose={onClose}>
       <LastFeedText lastLog={status.lastLog} />
-      <QuickFeedButtons status={status} actions={actions} onChoose={onClose} />
+      <QuickFeedButtons status={status} actions={actions} onChoose={closeAfterDelay} />
       <Button variant="tonal" icon="dots-horizontal" label={t('food.more')} onPress={openForm} />
     </Sheet>
   );

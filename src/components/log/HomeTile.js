@@ -29,7 +29,7 @@ export function HomeTile({
   return (
     <Card
       aria-label={[actionLabel, status].filter(Boolean).join(', ')}
-      // The border is always there, so that starting a timer moves nothing.
+      // The border is always there, so that starting a timer does not shift the content.
       borderAccent={timerStart ? accent : 'surface'}
       onPress={() => onPress()}
       style={[styles.tile, { flexBasis }]}

@@ -37,7 +37,9 @@ function SleepForm({ childId, storedLog, runningLogs }) {
   const child = useChild(values.childId);
   const overlappingLog = useOverlappingSleep(values);
   const isNew = values.id === null;
-  const isUntouched = isNew && !form.formState.isDirty;
+  const { isDirty, isSubmitSuccessful } = form.formState;
+  // The times of a new sleep are only a proposal until changed, and once saved it overlaps itself.
+  const canWarn = !isNew || (isDirty && !isSubmitSuccessful);
   const isTimerForgotten = hasTimer && !defaultValues.isRunning;
   const { name } = child;
 
@@ -69,7 +71,7 @@ function SleepForm({ childId, storedLog, runningLogs }) {
       </DurationCard>
       <Card>
         <SleepTimeFields child={child} values={values} hasFixedStartDate={isTimerForgotten} />
-        {overlappingLog && !isUntouched && (
+        {overlappingLog && canWarn && (
           <Notice
             accent="food"
             icon="layers-outline"

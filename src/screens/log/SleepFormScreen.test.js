@@ -1,8 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildChild, buildSibling } from '../../../test/builders/buildChild';
 import { renderLogApp } from '../../../test/renderLogApp';
-import { pickDate, pickTime, pressButton, pressRadio, typeText } from '../../../test/userActions';
+import {
+  advanceTime,
+  pickDate,
+  pickTime,
+  pressButton,
+  pressRadio,
+  typeText,
+} from '../../../test/userActions';
 
 const FAMILY = [buildChild(), buildSibling()];
 const NAP = { start: '2027-01-08T13:00', end: '2027-01-08T14:00' };
@@ -125,6 +132,16 @@ describe('the overlap warning', () => {
     await pickTimes('13:30', '14:45');
 
     expect(screen.queryByText(OVERLAP_WARNING)).toBeNull();
+  });
+
+  it('does not appear for a new row while its form closes', async () => {
+    await openForm('Add a sleep');
+    await pickTimes('13:00', '14:00');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save sleep' }));
+    await advanceTime(50);
+
+    expect(screen.queryByText(OVERLAP_WARNING, { includeHiddenElements: true })).toBeNull();
   });
 
   it('is absent for the row itself', async () => {

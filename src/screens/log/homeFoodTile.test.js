@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderLogApp } from '../../../test/renderLogApp';
 import { advanceTime, pressButton } from '../../../test/userActions';
@@ -45,6 +45,17 @@ describe('bottle', () => {
     await pressButton(FOOD_TILE);
 
     await pressButton('Bottle, 120 ml', { tapCount: 3 });
+
+    expect(await listFeeds()).toHaveLength(2);
+  });
+
+  it('takes the second tap of a double tap, which would otherwise land on Undo', async () => {
+    const { listFeeds } = await renderLogApp({ feeds: [BOTTLE] });
+    await pressButton(FOOD_TILE);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Bottle, 120 ml' }));
+    await advanceTime(200);
+    await pressButton('Bottle, 120 ml');
 
     expect(await listFeeds()).toHaveLength(2);
   });
