@@ -54,9 +54,9 @@ export const COVER_STYLES = css`
   }
   @media screen {
     .cover {
-      aspect-ratio: 100 / 105;
+      aspect-ratio: auto;
       margin-bottom: 24px;
-      padding: 11% 5% 0;
+      padding: 11% 5% 50%;
       font-size: 2.8vw;
     }
     .cover .logo {

@@ -9,10 +9,10 @@ import { html } from './html';
 import { renderDiaryEntry } from './renderDiaryEntry';
 import { renderDocument } from './renderDocument';
 
-function renderEntries(entries, birthDate) {
+function renderEntries(entries, child) {
   return groupAdjacent(entries, (entry) => formatMonth(entry.date)).map(({ key, items }) =>
     items.map((entry, index) =>
-      renderDiaryEntry({ entry, birthDate, monthHeading: index === 0 ? key : null }),
+      renderDiaryEntry({ entry, child, monthHeading: index === 0 ? key : null }),
     ),
   );
 }
@@ -34,7 +34,7 @@ export function createDiaryDocument({ child, entries, part, partCount }) {
       styles: [COVER_STYLES, ENTRY_STYLES],
       body: html`
         ${renderCover({ name: child.name, startDate, endDate, partLabel })}
-        <main>${renderEntries(entries, child.birthDate)}</main>
+        <main>${renderEntries(entries, child)}</main>
       `,
     }),
   };

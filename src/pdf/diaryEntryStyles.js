@@ -51,6 +51,7 @@ export const ENTRY_STYLES = css`
   }
   .caption {
     text-align: center;
+    text-wrap: balance;
   }
   .photo-row {
     position: relative;

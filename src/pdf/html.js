@@ -1,19 +1,24 @@
 import escapeHtml from 'escape-html';
 
+/** Holds its text in chunks, so that nesting templates does not copy megabytes of photo data. */
 class Markup {
-  constructor(source) {
-    this.source = source;
+  constructor(chunks) {
+    this.chunks = chunks;
+  }
+
+  get source() {
+    return this.chunks.join('');
   }
 }
 
-function serializeValue(value) {
+function toChunks(value) {
   if (value instanceof Markup) {
-    return value.source;
+    return value.chunks;
   }
   if (Array.isArray(value)) {
-    return value.map(serializeValue).join('');
+    return value.flatMap(toChunks);
   }
-  return value === false ? '' : escapeHtml(value ?? '');
+  return value === false ? [] : [escapeHtml(value ?? '')];
 }
 
 /**
@@ -21,12 +26,12 @@ function serializeValue(value) {
  * As in JSX, an array is concatenated, and false, null and undefined render nothing.
  */
 export function html(strings, ...values) {
-  return new Markup(String.raw({ raw: strings }, ...values.map(serializeValue)));
+  return new Markup(strings.flatMap((string, index) => [string, ...toChunks(values[index])]));
 }
 
 /** A template tag for style sheets. Its values are not escaped, so they must not be user text. */
 export function css(strings, ...values) {
-  return new Markup(String.raw({ raw: strings }, ...values));
+  return new Markup([String.raw(strings, ...values)]);
 }
 
 /** Renders what the parent typed with its spaces, line breaks and own writing direction. */

@@ -1,24 +1,17 @@
 import { clsx } from 'clsx';
 
 import { MILESTONE_APPEARANCE } from '../constants/milestoneAppearance';
-import { getMilestone } from '../domain/timeline';
-import { formatAgeCaption } from '../i18n/formatAge';
-import { formatFullDate } from '../i18n/formatDate';
+import { formatEntryDateAndAge, formatEntryMilestone } from '../i18n/formatEntryDetails';
 import { formatEntryTitle } from '../i18n/formatEntryTitle';
-import { i18n, localizeText } from '../i18n/i18n';
-import { countCodePoints, joinWithDot } from '../utils/text';
+import { i18n } from '../i18n/i18n';
+import { estimateLineCount } from './estimateLineCount';
 import { html, renderParagraphs, renderUserText } from './html';
 import { layOutPhotos } from './photoLayout';
 
-/** The heading, a caption and one photo row together must be shorter than a page. */
-const MAX_CAPTION_LENGTH = 200;
+/** A text of up to this many lines stays on one page with its heading and first photo row. */
+const MAX_UNBREAKABLE_LINE_COUNT = 8;
+/** A text of up to this many lines is centred. */
 const MAX_CAPTION_LINE_COUNT = 3;
-
-function isCaption(text) {
-  return (
-    countCodePoints(text) <= MAX_CAPTION_LENGTH && text.split('\n').length <= MAX_CAPTION_LINE_COUNT
-  );
-}
 
 function formatPercent(fraction) {
   return `${(fraction * 100).toFixed(2)}%`;
@@ -55,42 +48,36 @@ function renderPhotoRow(row, rowIndex) {
   `;
 }
 
-function renderMilestone(milestoneId) {
-  const { accent } = MILESTONE_APPEARANCE[milestoneId];
+function renderMilestone(entry) {
+  const { accent } = MILESTONE_APPEARANCE[entry.milestoneId];
   const style = `color: var(--${accent}); background: var(--${accent}Tint)`;
-  const title = localizeText(getMilestone(milestoneId).title);
-  return html`<span class="milestone" style="${style}">${title}</span>`;
+  return html`<span class="milestone" style="${style}">${formatEntryMilestone(entry)}</span>`;
 }
 
-function renderHeader({ entry, birthDate, monthHeading }) {
-  const title = formatEntryTitle(entry);
-  const date = formatFullDate(entry.date);
+function renderHeader({ entry, child, monthHeading }) {
   return html`
     <header>
       ${monthHeading && html`<h2 class="month">${monthHeading}</h2>`}
-      <h3>${renderUserText(title)}</h3>
+      <h3>${renderUserText(formatEntryTitle(entry))}</h3>
       <p class="entry-details">
-        ${joinWithDot([title !== date && date, formatAgeCaption(birthDate, entry.date)])}
-        ${entry.milestoneId && renderMilestone(entry.milestoneId)}
+        ${formatEntryDateAndAge(entry, child)} ${entry.milestoneId && renderMilestone(entry)}
       </p>
     </header>
   `;
 }
 
 /** `monthHeading` is null except for the first entry of a month. */
-export function renderDiaryEntry({ entry, birthDate, monthHeading }) {
-  const header = renderHeader({ entry, birthDate, monthHeading });
-  const paragraphs = renderParagraphs(entry.body);
+export function renderDiaryEntry({ entry, child, monthHeading }) {
+  const header = renderHeader({ entry, child, monthHeading });
+  const lineCount = estimateLineCount(entry.body);
+  const textClassName = clsx('entry-text', lineCount <= MAX_CAPTION_LINE_COUNT && 'caption');
+  const text = html`<div class="${textClassName}">${renderParagraphs(entry.body)}</div>`;
   const photoRows = layOutPhotos(entry.photos).map(renderPhotoRow);
 
-  if (isCaption(entry.body)) {
+  if (lineCount <= MAX_UNBREAKABLE_LINE_COUNT) {
     return html`
       <article class="entry">
-        <div class="unbreakable">
-          ${header}
-          <div class="entry-text caption">${paragraphs}</div>
-          ${photoRows[0]}
-        </div>
+        <div class="unbreakable">${header} ${text} ${photoRows[0]}</div>
         ${photoRows.slice(1)}
       </article>
     `;
@@ -98,8 +85,7 @@ export function renderDiaryEntry({ entry, birthDate, monthHeading }) {
   return html`
     <article class="entry">
       <div class="unbreakable before-long-text">${header}</div>
-      <div class="entry-text">${paragraphs}</div>
-      ${photoRows}
+      ${text} ${photoRows}
     </article>
   `;
 }

@@ -4,9 +4,9 @@ import { isGrowthCorrected } from '../domain/correctedAge';
 import { formatAge, formatCorrectedAge } from '../i18n/formatAge';
 import { formatDateAs, formatFullDate, formatTime } from '../i18n/formatDate';
 import { i18n, localizeText } from '../i18n/i18n';
-import { sumNumbers } from '../utils/sumNumbers';
 import { joinWithDot } from '../utils/text';
 import { createFileName } from './createFileName';
+import { estimateLineCount } from './estimateLineCount';
 import { html, renderUserText } from './html';
 import { renderDocument } from './renderDocument';
 import { renderLogo } from './renderLogo';
@@ -16,7 +16,6 @@ import { SUMMARY_STYLES } from './visitSummaryStyles';
 
 /** Questions that need more lines are printed small and inline, so the summary fits two pages. */
 const MAX_QUESTION_LINE_COUNT = 13;
-const CHARACTERS_PER_LINE = 80;
 
 function formatVisitDate({ state, date, appointmentAt }) {
   const fullDate = formatFullDate(date);
@@ -71,13 +70,11 @@ function renderQuestionSection({ visit }) {
   if (questions.length === 0) {
     return null;
   }
-  const lineCount = sumNumbers(
-    questions.map(({ length }) => Math.ceil(length / CHARACTERS_PER_LINE)),
-  );
+  const isCompact = estimateLineCount(visit.questionsText) > MAX_QUESTION_LINE_COUNT;
   return html`
     <section>
       <h2>${i18n.t('visitSummary.questions')}</h2>
-      <ul class="${clsx('questions', lineCount > MAX_QUESTION_LINE_COUNT && 'compact')}">
+      <ul class="${clsx('questions', isCompact && 'compact')}">
         ${questions.map((question) => html`<li>${renderUserText(question)}</li> `)}
       </ul>
     </section>

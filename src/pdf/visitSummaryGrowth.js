@@ -1,5 +1,3 @@
-import { clsx } from 'clsx';
-
 import { getDefaultAgeRange } from '../charts/growthAgeRanges';
 import { buildGrowthChart } from '../charts/growthChart';
 import { isGrowthCorrected } from '../domain/correctedAge';
@@ -12,7 +10,6 @@ import { joinWithDot } from '../utils/text';
 import { css, html } from './html';
 
 const CHART_LAYOUT = { width: 320, height: 200, fontSize: 11 };
-const MEDIAN_PERCENTILE = 50;
 
 export const GROWTH_STYLES = css`
   figure,
@@ -50,7 +47,7 @@ export const GROWTH_STYLES = css`
     stroke: var(--growth);
     stroke-width: 0.5;
   }
-  .median {
+  .percentile-50 {
     stroke-width: 1.25;
   }
   .line {
@@ -73,10 +70,7 @@ function renderChart(chart, title) {
       <path class="grid" d="${chart.gridPath}" />
       ${chart.bandPaths.map((path) => html`<path class="band" d="${path}" />`)}
       ${chart.guidePaths.map((path) => html`<path class="guide" d="${path}" />`)}
-      ${chart.curves.map(({ percentile, path }) => {
-        const className = clsx('curve', percentile === MEDIAN_PERCENTILE && 'median');
-        return html`<path class="${className}" d="${path}" />`;
-      })}
+      ${chart.curves.map(({ percentile, path }) => html`<path class="curve percentile-${percentile}" d="${path}" />`)}
       ${chart.labels.map(
         ({ text, x, y, anchor }) =>
           html`<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`,

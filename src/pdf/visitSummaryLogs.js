@@ -11,6 +11,13 @@ export const LOG_STYLES = css`
       overflow-wrap: normal;
       font-size: 0.75rem;
     }
+    .log-table :is(td, th + th) {
+      padding-left: 3px;
+      text-align: center;
+    }
+    .log-table :is(td, span) {
+      white-space: nowrap;
+    }
   }
 `;
 
@@ -27,7 +34,7 @@ function renderDayRow(day, columns) {
 
   return html`
     <tr>
-      <th scope="row">${weekday} ${formatDateAs(day.date, 'short')}</th>
+      <th scope="row">${weekday} <span>${formatDateAs(day.date, 'short')}</span></th>
       ${cells.map((cell) => html`<td>${cell}</td>`)}
     </tr>
   `;

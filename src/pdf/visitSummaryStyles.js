@@ -114,6 +114,9 @@ export const SUMMARY_STYLES = css`
     body {
       font-size: 0.9rem;
     }
+    h1 {
+      font-size: 1.25rem;
+    }
     .columns {
       flex-direction: column;
     }

@@ -7,9 +7,9 @@ import { Stone } from '../illustrations/Stone';
 const PAPER_COLOR = COLORS.light.foodTint;
 
 /** A bound book with the cairn on its cover. */
-export function BookIllustration({ size }) {
+export function BookIllustration() {
   return (
-    <Illustration size={size}>
+    <Illustration>
       <Rect x={20} y={8} width={80} height={105} rx={11} fill={SWATCHES.purple} />
       <Path d="M33 8h56c6 0 11 5 11 11v77H33Z" fill={SWATCHES.pink} />
       <Path d="M32 96h68v6c0 2-.5 4-2 6H32a6 6 0 0 1 0-12Z" fill={PAPER_COLOR} />

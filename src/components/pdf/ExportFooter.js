@@ -12,7 +12,7 @@ export function ExportFooter({ parts, onPreview }) {
   const photoCount = sumNumbers(parts.map((part) => part.photoCount));
   const summary = joinWithDot([
     t('diaryExport.entryCount', { count: entryCount }),
-    photoCount > 0 && t('diaryExport.photoCount', { count: photoCount }),
+    photoCount > 0 && t('diary.photoCount', { count: photoCount }),
     parts.length > 1 && t('diaryExport.partCount', { partCount: parts.length }),
   ]);
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { usePdfDocument } from '../../hooks/usePdfDocument';
@@ -30,13 +30,15 @@ export function PdfPreview({ loadDocument }) {
   return (
     <View style={styles.content}>
       {pdfDocument.missingPhotoCount > 0 && (
-        <Notice
-          icon="image-off-outline"
-          accent="food"
-          message={t('pdfPreview.missingPhotos', { count: pdfDocument.missingPhotoCount })}
-          actionLabel={t('common.retry')}
-          onAction={reload}
-        />
+        <ScrollView alwaysBounceVertical={false} style={styles.notice}>
+          <Notice
+            icon="image-off-outline"
+            accent="food"
+            message={t('pdfPreview.missingPhotos', { count: pdfDocument.missingPhotoCount })}
+            actionLabel={t('common.retry')}
+            onAction={reload}
+          />
+        </ScrollView>
       )}
       <DocumentView html={pdfDocument.html} />
       <ShareControls pdfDocument={pdfDocument} />
@@ -52,4 +54,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
+  // With large text, the notice scrolls instead of pushing the button off a small screen.
+  notice: { flexGrow: 0, maxHeight: '35%' },
 });

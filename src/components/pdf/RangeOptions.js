@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { filterByRange } from '../../domain/diaryExport';
 import { useToday } from '../../hooks/useToday';
 import { formatDateRange } from '../../i18n/formatDate';
-import { joinWithDot } from '../../utils/text';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 
@@ -14,10 +13,10 @@ export function RangeOptions({ rangesByName, outline, selectedName, onSelect, ch
   const today = useToday();
 
   function describeRange(range) {
-    return joinWithDot([
-      formatDateRange(range.startDate, range.endDate, today),
-      t('diaryExport.entryCount', { count: filterByRange(outline, range).length }),
-    ]);
+    return {
+      subtitle: formatDateRange(range.startDate, range.endDate, today),
+      value: t('diaryExport.entryCount', { count: filterByRange(outline, range).length }),
+    };
   }
 
   return (
@@ -30,7 +29,7 @@ export function RangeOptions({ rangesByName, outline, selectedName, onSelect, ch
               role="radio"
               aria-checked={isSelected}
               title={t(`diaryExport.ranges.${name}`)}
-              subtitle={name !== 'custom' && describeRange(range)}
+              {...(name !== 'custom' && describeRange(range))}
               trailingIcon={isSelected ? 'check-circle' : 'circle-outline'}
               trailingIconColor={isSelected ? 'primary' : 'outline'}
               onPress={() => onSelect(name)}

@@ -39,8 +39,8 @@ async function previewTitles() {
 
 describe('period', () => {
   it.each([
-    ['Everything, 30 Oct 2026 – 8 Jan 2027 · 5 entries', true],
-    ['This year, 1 Jan – 8 Jan · 1 entry', false],
+    ['Everything, 30 Oct 2026 – 8 Jan 2027, 5 entries', true],
+    ['This year, 1 Jan – 8 Jan, 1 entry', false],
   ])('offers %j with checked %s', async (name, checked) => {
     await renderDiaryExport([...ENTRIES, SIBLING_ENTRY]);
 
