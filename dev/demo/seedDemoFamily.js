@@ -6,6 +6,7 @@ import { seedDiary } from './seedDiary';
 import { seedGrowth } from './seedGrowth';
 import { seedHealth } from './seedHealth';
 import { seedLogs } from './seedLogs';
+import { seedLongDiary } from './seedLongDiary';
 import { seedSkills } from './seedSkills';
 
 const BABY_AGE_DAYS = 70;
@@ -36,7 +37,11 @@ function buildChildren(now, { babyOverrides, hasTwin }) {
   return hasTwin ? [baby, sibling, twin] : [baby, sibling];
 }
 
-async function insertFamily(database, services, { hasRecords = true, ...childOptions }) {
+async function insertFamily(
+  database,
+  services,
+  { hasRecords = true, hasLongDiary, ...childOptions },
+) {
   const now = Date.now();
   const children = buildChildren(now, childOptions);
   for (const child of children) {
@@ -47,12 +52,16 @@ async function insertFamily(database, services, { hasRecords = true, ...childOpt
     for (const seedRecords of [seedSkills, seedLogs, seedGrowth, seedHealth, seedDiary]) {
       await seedRecords({ database, services, baby, sibling, now });
     }
+    if (hasLongDiary) {
+      await seedLongDiary({ database, services, baby, now });
+    }
   }
 }
 
 /**
  * Fills an empty database with a baby and an older sibling, dated from today. Browser tests vary
- * the family through `globalThis.demoOptions`: `{ babyOverrides, hasTwin, hasRecords }`.
+ * the family through `globalThis.demoOptions`:
+ * `{ babyOverrides, hasTwin, hasRecords, hasLongDiary }`.
  */
 export async function seedDemoFamily(services) {
   const connection = await services.openDatabase();
