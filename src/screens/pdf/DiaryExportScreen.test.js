@@ -129,7 +129,7 @@ describe('child', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByText('1 entry')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /^Everything.*1 entry$/ })).toBeOnTheScreen();
   });
 });
 
