@@ -59,11 +59,21 @@ function planAttendanceReminders(child, attendance, settings) {
     : [finalReminder];
 }
 
+/** Items that are booked for the same time share their reminders. */
+function mergeSameAppointment(attendances) {
+  const isFirstAtItsTime = (attendance) =>
+    attendance === attendances.find((other) => other.appointmentAt === attendance.appointmentAt);
+  return attendances.filter(
+    (attendance) => !attendance.appointmentAt || isFirstAtItsTime(attendance),
+  );
+}
+
 function planVisitReminders(child, checkupRecords, settings) {
   const childRecords = checkupRecords.filter((record) => record.childId === child.id);
-  return listPendingAttendances(buildVisits(child, childRecords)).flatMap((attendance) =>
-    planAttendanceReminders(child, attendance, settings),
+  const attendances = mergeSameAppointment(
+    listPendingAttendances(buildVisits(child, childRecords)),
   );
+  return attendances.flatMap((attendance) => planAttendanceReminders(child, attendance, settings));
 }
 
 /** Returns the earliest reminders after `now` over all `children`, in firing order. */

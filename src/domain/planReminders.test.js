@@ -59,6 +59,16 @@ describe('the 6-week visit', () => {
       { child: { ...CHILD, expectedBirthDate: '2026-10-14' } },
       ['2026-10-24T09:00'],
     ],
+    [
+      'reminds once of a check-up and a dose booked for the same time',
+      {
+        records: [
+          { appointmentAt: '2026-10-29T13:30' },
+          { checkupId: 'rotavirus-1', appointmentAt: '2026-10-29T13:30' },
+        ],
+      },
+      ['2026-10-27T09:00', '2026-10-29T11:30'],
+    ],
     ['has no reminder once done', { records: [{ doneDate: '2026-10-21' }] }, []],
     ['has no reminder once skipped', { records: [{ isSkipped: true }] }, []],
     [

@@ -1,8 +1,8 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import en from './en';
-import nb from './nb';
+import en from './en.json';
+import nb from './nb.json';
 
 export const i18n = i18next;
 

@@ -1,7 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { Celebration } from '../components/timeline/Celebration';
-import { TAB_SCREENS } from './screens';
+import { ROUTES } from '../constants/routes';
+import { DiaryScreen } from '../screens/diary/DiaryScreen';
+import { HealthScreen } from '../screens/health/HealthScreen';
+import { LogScreen } from '../screens/log/LogScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TimelineScreen } from '../screens/timeline/TimelineScreen';
 import { TabBar } from './TabBar';
 import { useReminderTaps } from './useReminderTaps';
 
@@ -16,9 +21,11 @@ export function MainTabs({ navigation }) {
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
       >
-        {TAB_SCREENS.map(([name, component]) => (
-          <Tab.Screen key={name} name={name} component={component} />
-        ))}
+        <Tab.Screen name={ROUTES.timeline} component={TimelineScreen} />
+        <Tab.Screen name={ROUTES.log} component={LogScreen} />
+        <Tab.Screen name={ROUTES.diary} component={DiaryScreen} />
+        <Tab.Screen name={ROUTES.health} component={HealthScreen} />
+        <Tab.Screen name={ROUTES.settings} component={SettingsScreen} />
       </Tab.Navigator>
       <Celebration />
     </>
