@@ -70,8 +70,14 @@ describe.each(['en', 'nb'])('milestones.json in %s', (language) => {
     expect(paragraphs.filter((text) => text.length < MIN_PARAGRAPH_LENGTH)).toEqual([]);
   });
 
-  it.each(['Helsedirektoratet', 'Helsenorge', 'CDC'])('names %s in each source line', (name) => {
+  it.each(['Helsedirektoratet', 'Helsenorge'])('names %s in each source line', (name) => {
     expect(getTexts('source').filter((source) => !source.includes(name))).toEqual([]);
+  });
+
+  it('names CDC in every period except the newborn one, for which it has no checklist', () => {
+    const otherMilestones = milestones.filter(({ source }) => !source[language].includes('CDC'));
+
+    expect(otherMilestones.map(({ id }) => id)).toEqual([1]);
   });
 
   it('names WHO in the periods that use its ages for sitting, standing and walking', () => {

@@ -96,6 +96,11 @@ describe('getVaccinationGuidance', () => {
   it('mentions no injection at the visit that has only an oral dose', () => {
     expect(getEnglishText('visit-6-weeks', 'reactions')).not.toMatch('injection');
   });
+
+  it('pairs the common rash after MMR with the spots that need a doctor', () => {
+    expect(getEnglishText('visit-15-months', 'reactions')).toMatch('a rash');
+    expect(getEnglishText('visit-15-months', 'seekAdvice')).toMatch('spots that do not fade');
+  });
 });
 
 describe('listVaccinationNotes', () => {

@@ -63,7 +63,7 @@ describe('with milestone reminders on', () => {
     expect(scheduler.advanceClockTo(new Date('2027-01-26T09:00'))).toMatchObject([
       {
         title: 'A new period for Nora',
-        body: '“Finding the hands” begins in 3 days. See what it may bring.',
+        body: '“Discovering hands” begins in 3 days. See what it may bring.',
       },
     ]);
   });

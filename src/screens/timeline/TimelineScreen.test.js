@@ -12,7 +12,7 @@ it('shows the tip for the age of the child', async () => {
 
 it.each([
   'The first weeks, 30 Oct – 10 Dec 2026, Past',
-  'Finding the hands, 29 Jan – 25 Feb, In 21 days',
+  'Discovering hands, 29 Jan – 25 Feb, In 21 days',
 ])('lists "%s"', async (expectedName) => {
   await renderApp({ children: [buildChild()] });
 
