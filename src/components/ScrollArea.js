@@ -2,8 +2,9 @@ import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
-import { ScrollToViewContext } from '../context/ScrollContext';
+import { ScrollToViewContext, TrackFocusedInputContext } from '../context/ScrollContext';
 import { useTheme } from '../context/ThemeContext';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 
 /** A scrolling column of cards. */
 export function ScrollArea({ bottomInset, children }) {
@@ -11,22 +12,28 @@ export function ScrollArea({ bottomInset, children }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
 
-  const scrollToView = useCallback(
-    (view) =>
-      view.measureLayout(contentRef.current, (left, top) => {
-        scrollViewRef.current.scrollTo({ y: top - SPACING.lg, animated: !isMotionReduced });
-      }),
+  const scrollToOffset = useCallback(
+    (y) => scrollViewRef.current.scrollTo({ y, animated: !isMotionReduced }),
     [isMotionReduced],
   );
+  const scrollToView = useCallback(
+    (view) =>
+      view.measureLayout(contentRef.current, (left, top) => scrollToOffset(top - SPACING.lg)),
+    [scrollToOffset],
+  );
+  const { trackFocusedInput, scrollViewProps } = useFocusedInputScroll(contentRef, scrollToOffset);
 
   return (
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.container, { paddingBottom: bottomInset }]}
+      {...scrollViewProps}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        <ScrollToViewContext value={scrollToView}>
+          <TrackFocusedInputContext value={trackFocusedInput}>{children}</TrackFocusedInputContext>
+        </ScrollToViewContext>
       </View>
     </ScrollView>
   );

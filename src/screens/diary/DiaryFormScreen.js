@@ -92,6 +92,5 @@ export function DiaryFormScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  // A long text scrolls inside the field, so that its counter and error stay in view.
-  body: { minHeight: 112, maxHeight: 260 },
+  body: { minHeight: 112 },
 });
