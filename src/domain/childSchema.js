@@ -4,7 +4,7 @@ import { MONTHS_PER_YEAR } from '../constants/time';
 import { addCalendarMonths, countDaysBetween } from '../utils/calendarDate';
 import { foldText } from '../utils/text';
 import { MAX_DAYS_EARLY, MIN_DAYS_EARLY } from './correctedAge';
-import { createTextSchema } from './fieldSchemas';
+import { createSingleLineSchema } from './fieldSchemas';
 
 export const SEXES = ['girl', 'boy', 'unstated'];
 
@@ -50,7 +50,7 @@ const expectedBirthDateSchema = string()
 /** `storedBirthDate` and `earliestRecordDate` are absent for a new child. */
 export function createChildSchema({ today, storedBirthDate, earliestRecordDate }) {
   return object({
-    name: createTextSchema(MAX_NAME_LENGTH, 'child.errors.nameTooLong').required(
+    name: createSingleLineSchema(MAX_NAME_LENGTH, 'child.errors.nameTooLong').required(
       'child.errors.nameRequired',
     ),
     birthDate: createBirthDateSchema({ today, storedBirthDate, earliestRecordDate }),

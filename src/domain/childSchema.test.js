@@ -5,12 +5,21 @@ function validateChild(overrides, context) {
   return createChildSchema({ today: '2027-01-08', ...context }).validateSync(buildChild(overrides));
 }
 
-it('trims the name', () => {
-  expect(validateChild({ name: ' Åse ' }).name).toBe('Åse');
+it.each([
+  ['surrounding spaces', ' Åse Marie '],
+  ['a line break', 'Åse\r\nMarie'],
+  ['a tab and a no-break space', 'Åse\t\u00a0Marie'],
+  ['direction marks', '\u202aÅse Marie\u202c'],
+  ['a null character', 'Åse\0 Marie'],
+  ['a combining ring', 'A\u030ase Marie'],
+])('reads a name with %s as "Åse Marie"', (description, name) => {
+  expect(validateChild({ name }).name).toBe('Åse Marie');
 });
 
 it.each([
   ['39 letters and an emoji', { name: `${'a'.repeat(39)}👶` }, {}],
+  ['a curly apostrophe', { name: 'D’Arcy' }, {}],
+  ['an emoji with a joiner', { name: 'Nora 🐻\u200d❄\ufe0f' }, {}],
   ['a birth today', { birthDate: '2027-01-08' }, {}],
   ['a birth exactly six years ago', { birthDate: '2021-01-08' }, {}],
   [
@@ -32,6 +41,7 @@ it.each([
 
 it.each([
   [{ name: '  ' }, {}, 'nameRequired'],
+  [{ name: '\u200b' }, {}, 'nameRequired'],
   [{ name: 'a'.repeat(41) }, {}, 'nameTooLong'],
   [{ birthDate: null }, {}, 'birthDateRequired'],
   [{ birthDate: '2027-01-09' }, {}, 'birthDateInFuture'],
@@ -50,4 +60,8 @@ it.each([
   ['', false],
 ])('typing %j confirms deleting Åse: %s', (typedName, isExpectedValid) => {
   expect(createDeleteChildSchema('Åse').isValidSync({ typedName })).toBe(isExpectedValid);
+});
+
+it('confirms deleting D’Arcy with a straight apostrophe', () => {
+  expect(createDeleteChildSchema('D’Arcy').isValidSync({ typedName: "D'Arcy" })).toBe(true);
 });

@@ -19,6 +19,7 @@ it.each([
 
 it.each([
   ['diary.errors.contentRequired', { title: ' ', body: '\n' }],
+  ['diary.errors.contentRequired', { title: '\u200b', body: '\ufffc' }],
   ['diary.errors.titleTooLong', { title: 'a'.repeat(101) }],
   ['diary.errors.bodyTooLong', { body: 'a'.repeat(5001) }],
   ['diary.errors.tooManyPhotos', { photos: buildPhotos(11) }],
@@ -31,4 +32,8 @@ it.each([
 
 it('keeps the text after a pasted null character', () => {
   expect(validateValues({ body: 'Before\0 after' }).body).toBe('Before after');
+});
+
+it('puts a pasted title on one line', () => {
+  expect(validateValues({ title: 'First\nbath' }).title).toBe('First bath');
 });

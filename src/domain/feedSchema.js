@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 
-import { parseDecimal } from '../utils/parseDecimal';
+import { parseWholeNumber } from '../utils/parseDecimal';
 import { trimToNull } from '../utils/text';
 import {
   AMOUNT_RANGE_ML,
@@ -11,11 +11,6 @@ import {
 } from './feedLog';
 import { noteSchema } from './fieldSchemas';
 import { createStartSchema, createTimerStateSchema } from './logFieldSchemas';
-
-/** Returns a whole number, null if `text` is blank, or NaN. "1,000" is NaN, never 1. */
-export function parseQuantity(text) {
-  return /[.,]/.test(text) ? NaN : parseDecimal(text);
-}
 
 /** A new feed repeats the last one: its type, the other breast and the last amount. */
 export function getNewFeedFormValues({ childId, kind, status, now }) {
@@ -64,8 +59,8 @@ export function toFeedLog(values) {
     childId,
     kind: type === 'breast' ? breastKind : type,
     start,
-    durationMin: hasDurationField(values) ? parseQuantity(values.durationText) : null,
-    amountMl: hasAmountField(values) ? parseQuantity(values.amountText) : null,
+    durationMin: hasDurationField(values) ? parseWholeNumber(values.durationText) : null,
+    amountMl: hasAmountField(values) ? parseWholeNumber(values.amountText) : null,
     note: trimToNull(values.note),
     isRunning,
   };
@@ -74,7 +69,7 @@ export function toFeedLog(values) {
 /** An optional whole number. It is checked only while `hasField(values)` shows it. */
 function createQuantitySchema({ min, max }, hasField, errorKey) {
   return string().test('range', errorKey, (text, { parent }) => {
-    const quantity = hasField(parent) ? parseQuantity(text) : null;
+    const quantity = hasField(parent) ? parseWholeNumber(text) : null;
     return quantity === null || (quantity >= min && quantity <= max);
   });
 }

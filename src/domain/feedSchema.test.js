@@ -22,12 +22,21 @@ it.each([
   expect(submitFeed({ type: 'bottle', amountText }).amountMl).toBe(expected);
 });
 
-it.each(['0', '1001', '1,000', '1.000', '12,5', '-5', '1e2', '1 2', '120 ml'])(
-  'refuses the amount "%s"',
-  (amountText) => {
-    expect(() => submitFeed({ type: 'bottle', amountText })).toThrow('food.errors.amount');
-  },
-);
+it.each([
+  '0',
+  '1001',
+  '1,000',
+  '1.000',
+  '1\uff0c000',
+  '12\u066b5',
+  '12,5',
+  '-5',
+  '1e2',
+  '1 2',
+  '120 ml',
+])('refuses the amount "%s"', (amountText) => {
+  expect(() => submitFeed({ type: 'bottle', amountText })).toThrow('food.errors.amount');
+});
 
 it.each([
   ['', null],
@@ -45,4 +54,8 @@ it('ignores the hidden fields of other feed types', () => {
   const feedLog = submitFeed({ type: 'solids', durationText: 'x', amountText: '120' });
 
   expect(feedLog).toMatchObject({ kind: 'solids', durationMin: null, amountMl: null });
+});
+
+it('keeps the part of a note after a pasted null character', () => {
+  expect(submitFeed({ note: 'Before\0 after' }).note).toBe('Before after');
 });

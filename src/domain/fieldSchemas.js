@@ -2,16 +2,27 @@
 import { string } from 'yup';
 
 import { getLatestDate } from '../utils/calendarDate';
-import { countCodePoints } from '../utils/text';
+import { countCodePoints, toSingleLine } from '../utils/text';
 
 export const MAX_NOTE_LENGTH = 500;
+
+/** SQLite bindings end a string at U+0000, which would drop all pasted text after it. */
+function removeNullCharacters(text) {
+  return text.replaceAll('\0', '');
+}
 
 /** Trimmed text of at most `maxLength` code points. */
 export function createTextSchema(maxLength, errorKey) {
   return string()
-    .trim()
     .ensure()
+    .transform(removeNullCharacters)
+    .trim()
     .test('maxLength', errorKey, (text) => countCodePoints(text) <= maxLength);
+}
+
+/** For a name or a title, into which line breaks and invisible characters can be pasted. */
+export function createSingleLineSchema(maxLength, errorKey) {
+  return createTextSchema(maxLength, errorKey).transform(toSingleLine);
 }
 
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH, 'errors.noteTooLong');

@@ -9,6 +9,12 @@ it.each([
   ['A\u030Ase', 'åse'],
   ['BLÅBÆR', 'blåbær'],
   ['Anne \u00A0Marie', 'anne marie'],
+  ['D’Arcy', "d'arcy"],
+  ['D´Arcy', "d'arcy"],
+  ['Sa «mamma»', 'sa "mamma"'],
+  ['Anne\u2011Lise', 'anne-lise'],
+  ['blå\u00adbær', 'blåbær'],
+  ['Nora ❤\ufe0f', 'nora ❤'],
 ])('foldText folds %j to %j', (text, expectedText) => {
   expect(foldText(text)).toBe(expectedText);
 });

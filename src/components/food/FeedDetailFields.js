@@ -10,7 +10,7 @@ import {
   finishFeed,
   listAmountPresets,
 } from '../../domain/feedLog';
-import { parseQuantity } from '../../domain/feedSchema';
+import { parseWholeNumber } from '../../utils/parseDecimal';
 import { Card } from '../Card';
 import { ChoiceGroup } from '../ChoiceGroup';
 import { FormField } from '../form/FormField';
@@ -47,7 +47,7 @@ export function FeedTimerFields({ child, values }) {
       accent="food"
       label={t('food.elapsed')}
       timerStart={values.isRunning ? values.start : null}
-      minutes={parseQuantity(values.durationText)}
+      minutes={parseWholeNumber(values.durationText)}
     >
       <TimerStateField
         child={child}

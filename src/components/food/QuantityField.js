@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { decrementQuantity, incrementQuantity } from '../../domain/feedLog';
-import { parseQuantity } from '../../domain/feedSchema';
+import { parseWholeNumber } from '../../utils/parseDecimal';
 import { AppText, FIXED_SIZE_PROPS } from '../AppText';
 import { ChoiceButton } from '../ChoiceButton';
 import { FormField } from '../form/FormField';
@@ -24,7 +24,7 @@ function StepButton({ icon, label, onPress }) {
 function QuantityInput({ label, unit, range, presets, value, onChange, ...textBoxProps }) {
   const { t } = useTranslation();
   // Blank and invalid text both step from 0.
-  const quantity = parseQuantity(value) || 0;
+  const quantity = parseWholeNumber(value) || 0;
   const setQuantity = (newQuantity) => onChange(String(newQuantity ?? ''));
 
   return (
