@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { TabList } from '../components/TabList';
 import { Touchable } from '../components/Touchable';
 import { ROUTES } from '../constants/routes';
 import { RADIUS, SPACING } from '../constants/theme';
@@ -44,8 +45,7 @@ export function TabBar({ state, navigation, insets }) {
   const { colors } = useTheme();
 
   return (
-    <View
-      role="tablist"
+    <TabList
       style={[styles.bar, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
     >
       {state.routes.map((route, index) => (
@@ -56,7 +56,7 @@ export function TabBar({ state, navigation, insets }) {
           onPress={() => navigation.navigate(route.name, route.params)}
         />
       ))}
-    </View>
+    </TabList>
   );
 }
 
