@@ -39,6 +39,9 @@ function PinchZoomArea({ width, height, children }) {
     )
     .onUpdate((event) => scale.setValue(Math.min(MAX_ZOOM_SCALE, Math.max(1, event.scale))))
     .onFinalize(resetScale);
+  // A pinch needs more movement than a scroll, so the pager would take the touches first. This
+  // gesture claims them as soon as the second finger is down.
+  const twoFingerGesture = Gesture.Pan().runOnJS(true).minPointers(2).minDistance(0);
 
   // A view scales around its centre, so this translation keeps the focal point still.
   const getTranslation = (offset) => Animated.multiply(offset, Animated.subtract(1, scale));
@@ -49,7 +52,7 @@ function PinchZoomArea({ width, height, children }) {
   ];
 
   return (
-    <GestureDetector gesture={pinchGesture}>
+    <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, twoFingerGesture)}>
       <View collapsable={false} style={[styles.frame, { width, height }]}>
         <Animated.View testID="zoomed-content" style={{ width, height, transform }}>
           {children}
