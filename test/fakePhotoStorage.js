@@ -7,6 +7,7 @@ export function createFakePhotoStorage(sourceSizesByUri) {
   const sizesByPath = new Map();
 
   const listPaths = () => [...sizesByPath.keys()].sort();
+  const listSourceUris = () => [...sourceSizesByUri.keys()];
 
   function getSourceSize(sourceUri) {
     const size = sourceUri.startsWith(ROOT_URI)
@@ -57,7 +58,11 @@ export function createFakePhotoStorage(sourceSizesByUri) {
 
     deleteAll: async () => sizesByPath.clear(),
 
-    clearCaches: async () => sourceSizesByUri.clear(),
+    async clearCaches(excludedSourceUris) {
+      listSourceUris()
+        .filter((uri) => !excludedSourceUris.includes(uri))
+        .forEach((uri) => sourceSizesByUri.delete(uri));
+    },
 
     /** Test only. Returns the stored paths, sorted. */
     listPaths,
@@ -66,6 +71,6 @@ export function createFakePhotoStorage(sourceSizesByUri) {
     listFiles: () => listPaths().map((path) => ({ path, ...sizesByPath.get(path) })),
 
     /** Test only. Returns the picked photos that are still in the cache. */
-    listSourceUris: () => [...sourceSizesByUri.keys()],
+    listSourceUris,
   };
 }

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { Mutex } from 'async-mutex';
+import { useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import {
@@ -18,7 +19,8 @@ import { useGuardedAction } from './useGuardedAction';
 export function usePhotoImport({ form, draft, childId }) {
   const { createId, photoPicker, photoStorage } = useServices();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const importPromiseRef = useRef(null);
+  // Locked from the tap until the last import, because the picker closes before it has a result.
+  const [mutex] = useState(() => new Mutex());
 
   const getPhotos = () => form.getValues('photos');
   const setPhotos = (photos) => form.setValue('photos', photos, { shouldDirty: true });
@@ -41,11 +43,6 @@ export function usePhotoImport({ form, draft, childId }) {
     }
   }
 
-  function startImport() {
-    importPromiseRef.current = importRemainingPhotos();
-    return importPromiseRef.current;
-  }
-
   async function pickPhotos(openPicker) {
     // Android can kill the process while the picker is open; see recoverPickedPhotos.
     if (!(await draft.writeDraft())) {
@@ -55,7 +52,7 @@ export function usePhotoImport({ form, draft, childId }) {
       createPickedPhoto({ id: createId(), childId, sourceUri }),
     );
     setPhotos([...getPhotos(), ...pickedPhotos]);
-    await startImport();
+    await importRemainingPhotos();
   }
 
   function pickFromLibrary() {
@@ -70,7 +67,9 @@ export function usePhotoImport({ form, draft, childId }) {
     }
   }
 
-  const { runAction, isPending, hasFailed } = useGuardedAction((action) => action());
+  const { runAction, isPending, hasFailed } = useGuardedAction((action) =>
+    mutex.runExclusive(action),
+  );
 
   return {
     isImporting: isPending,
@@ -78,7 +77,7 @@ export function usePhotoImport({ form, draft, childId }) {
     isCameraDenied,
     pickFromLibrary: () => runAction(pickFromLibrary),
     takePhoto: () => runAction(takePhoto),
-    retryImport: () => runAction(startImport),
-    waitForImport: () => importPromiseRef.current,
+    retryImport: () => runAction(importRemainingPhotos),
+    waitForImport: () => mutex.waitForUnlock(),
   };
 }

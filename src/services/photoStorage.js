@@ -8,6 +8,12 @@ import { encodeJpeg } from './encodeJpeg';
 /** The output directories of expo-image-picker and expo-image-manipulator, inside the cache. */
 const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
+function listCachedFiles() {
+  return CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name))
+    .filter((directory) => directory.exists)
+    .flatMap((directory) => directory.list());
+}
+
 /**
  * Every `path` is relative to the photo directory, because the absolute path of the document
  * directory changes when iOS updates the app. Deleting something that is missing succeeds.
@@ -72,11 +78,13 @@ export function createPhotoStorage(photoDirectoryName) {
 
     deleteAll: async () => deleteIfExists(getRootDirectory()),
 
-    /** Also deletes every picked photo that has not been saved, including pending ones. */
-    async clearCaches() {
-      for (const directoryName of CACHE_DIRECTORY_NAMES) {
-        deleteIfExists(new Directory(Paths.cache, directoryName));
-      }
+    /** Also deletes every picked photo, including pending ones, except `excludedSourceUris`. */
+    async clearCaches(excludedSourceUris) {
+      // File names are unique, whereas two libraries can spell the URI of one file differently.
+      const excludedNames = excludedSourceUris.map((uri) => new File(uri).name);
+      listCachedFiles()
+        .filter((file) => !excludedNames.includes(file.name))
+        .forEach(deleteIfExists);
       await Image.clearMemoryCache();
       await Image.clearDiskCache();
     },

@@ -103,7 +103,7 @@ describe.each([
   ['deleteFile', 'nora/1.jpg', [SOURCE_URI, ENCODED_URI, SIBLING_PHOTO_URI]],
   ['deleteDirectory', 'nora', [SOURCE_URI, ENCODED_URI, SIBLING_PHOTO_URI]],
   ['deleteAll', undefined, [SOURCE_URI, ENCODED_URI]],
-  ['clearCaches', undefined, [PHOTO_URI, SIBLING_PHOTO_URI]],
+  ['clearCaches', [], [PHOTO_URI, SIBLING_PHOTO_URI]],
 ])('%s', (methodName, target, expectedRemainingUris) => {
   const allUris = [SOURCE_URI, ENCODED_URI, PHOTO_URI, SIBLING_PHOTO_URI];
 
@@ -122,8 +122,16 @@ describe.each([
   });
 });
 
+it('keeps a picked photo that is in excludedSourceUris', async () => {
+  [SOURCE_URI, ENCODED_URI].forEach((uri) => createFakeFile(uri));
+
+  await photoStorage.clearCaches([SOURCE_URI]);
+
+  expect(listExisting([SOURCE_URI, ENCODED_URI])).toEqual([SOURCE_URI]);
+});
+
 it('clears both caches of expo-image', async () => {
-  await photoStorage.clearCaches();
+  await photoStorage.clearCaches([]);
 
   expect(Image.clearMemoryCache).toHaveBeenCalledTimes(1);
   expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);

@@ -1,12 +1,13 @@
 import { eraseDeletedRows } from '../database/eraseDeletedRows';
 import { deletePendingDeletion, listPendingDeletions } from '../database/pendingDeletionRepository';
 import { logError } from '../utils/logError';
+import { clearPhotoCaches } from './clearPhotoCaches';
 
 /** Returns the steps of a pending deletion. Each is idempotent and independent of the others. */
 function listDeletionSteps({ kind, target }, dependencies) {
   const { database, photoStorage, pdfExporter, reminderScheduler, settingsStorage } = dependencies;
   const deleteCopySteps = [
-    () => photoStorage.clearCaches(),
+    () => clearPhotoCaches(dependencies),
     () => pdfExporter.deleteExports(),
     () => reminderScheduler.dismissDelivered(),
     () => eraseDeletedRows(database),

@@ -1,6 +1,7 @@
 import { listDiaryDrafts } from '../database/diaryDraftRepository';
-import { createPickedPhoto, isPhotoImported, replacePhoto } from '../domain/diaryPhoto';
+import { createPickedPhoto, replacePhoto } from '../domain/diaryPhoto';
 import { logError } from '../utils/logError';
+import { clearPhotoCaches } from './clearPhotoCaches';
 import { saveDraft } from './diaryTransactions';
 import { importPhoto } from './importPhoto';
 
@@ -22,10 +23,10 @@ async function addPhotosToDraft(draft, sourceUris, dependencies) {
 
 /**
  * Runs on start and never rejects. Adds the photos that were picked while Android had destroyed the
- * activity to their draft, then purges the picker's cache unless a draft still needs a file in it.
+ * activity to their draft, then purges the picker's cache.
  */
 export async function recoverPickedPhotos(dependencies) {
-  const { database, photoPicker, photoStorage } = dependencies;
+  const { database, photoPicker } = dependencies;
   try {
     // The form writes its draft immediately before it opens a picker.
     const [latestDraft] = await listDiaryDrafts(database);
@@ -33,11 +34,7 @@ export async function recoverPickedPhotos(dependencies) {
     if (latestDraft && sourceUris.length > 0) {
       await addPhotosToDraft(latestDraft, sourceUris, dependencies);
     }
-
-    const drafts = await listDiaryDrafts(database);
-    if (drafts.every((draft) => draft.content.photos.every(isPhotoImported))) {
-      await photoStorage.clearCaches();
-    }
+    await clearPhotoCaches(dependencies);
   } catch (error) {
     logError('recoverPickedPhotos', error);
   }

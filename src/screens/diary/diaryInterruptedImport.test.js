@@ -8,7 +8,7 @@ import {
   restartIntoDraft,
   suspendNextCall,
 } from '../../../test/diaryActions';
-import { pressButton, switchChild, typeText } from '../../../test/userActions';
+import { pressButton, pressTab, switchChild, typeText } from '../../../test/userActions';
 import { listDiaryDrafts } from '../../database/diaryDraftRepository';
 
 const IMPORTED_PHOTO = { width: 2048, height: 1536 };
@@ -80,6 +80,41 @@ describe('while two photos are being imported', () => {
   });
 });
 
+it('keeps a photo that the library returns after "Finish later"', async () => {
+  const app = await renderNewEntryForm();
+  const resumePicker = suspendNextCall(app.services.photoPicker, 'pickFromLibrary');
+  await addLibraryPhotos(app, 1);
+  await pressButton('Back');
+
+  await pressButton('Finish later');
+  await resumePicker();
+
+  expect(await listDiaryDrafts(app.database)).toMatchObject([
+    { content: { photos: [IMPORTED_PHOTO] } },
+  ]);
+});
+
+it.each([
+  ['Emil', 1],
+  ['Nora', 0],
+])(
+  'after a failed import for Nora, deleting %s leaves %i original',
+  async (name, expectedCount) => {
+    const app = await renderNewEntryForm();
+    jest.spyOn(app.services.photoStorage, 'savePhoto').mockRejectedValueOnce(new Error('ENOSPC'));
+    await addLibraryPhotos(app, 1);
+    await app.restartApp();
+    await pressTab('Settings');
+    await pressButton(new RegExp(`^${name}, Born`));
+    await pressButton(`Delete ${name}`);
+    await typeText(`Type “${name}” to confirm`, name);
+
+    await pressButton('Delete for good');
+
+    expect(app.services.photoStorage.listSourceUris()).toHaveLength(expectedCount);
+  },
+);
+
 it('completes a photo without a thumbnail after a kill and a purged cache', async () => {
   const app = await renderNewEntryForm();
   const { photoStorage } = app.services;
@@ -87,7 +122,7 @@ it('completes a photo without a thumbnail after a kill and a purged cache', asyn
   await addLibraryPhotos(app, 1);
   suspendNextCall(photoStorage, 'savePhoto');
   await resumePhotoWrite();
-  await photoStorage.clearCaches();
+  await photoStorage.clearCaches([]);
   await restartIntoDraft(app);
 
   await pressButton('Try again');
