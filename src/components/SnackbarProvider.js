@@ -4,7 +4,11 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
-import { ShowSnackbarContext, SnackbarHeightContext } from '../context/SnackbarContext';
+import {
+  HideSnackbarContext,
+  ShowSnackbarContext,
+  SnackbarHeightContext,
+} from '../context/SnackbarContext';
 import { useGuardedAction } from '../hooks/useGuardedAction';
 import { AppText } from './AppText';
 
@@ -29,13 +33,17 @@ export function SnackbarProvider({ children }) {
     }
   }, []);
 
+  const hideSnackbar = useCallback(() => setSnackbar(null), []);
+
   const undo = useGuardedAction(() => snackbar.onUndo(), {
     onError: () => showSnackbar(t('errors.actionFailed')),
   });
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      <SnackbarHeightContext value={snackbar ? height : 0}>{children}</SnackbarHeightContext>
+      <HideSnackbarContext value={hideSnackbar}>
+        <SnackbarHeightContext value={snackbar ? height : 0}>{children}</SnackbarHeightContext>
+      </HideSnackbarContext>
       {snackbar && (
         <Snackbar
           key={snackbar.key}
@@ -48,7 +56,7 @@ export function SnackbarProvider({ children }) {
               contentStyle: styles.action,
             }
           }
-          onDismiss={() => setSnackbar(null)}
+          onDismiss={hideSnackbar}
           onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
           wrapperStyle={styles.wrapper}
           style={styles.snackbar}

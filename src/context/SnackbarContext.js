@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 
 export const ShowSnackbarContext = createContext(null);
+export const HideSnackbarContext = createContext(null);
 
 /** The height of the visible snackbar, or 0. Floating buttons move up by it. */
 export const SnackbarHeightContext = createContext(0);

@@ -24,6 +24,7 @@ import { AboutScreen } from '../screens/settings/AboutScreen';
 import { MilestoneScreen } from '../screens/timeline/MilestoneScreen';
 import { UrgentHelpScreen } from '../screens/timeline/UrgentHelpScreen';
 import { MainTabs } from './MainTabs';
+import { useHideSnackbarOnPush } from './useHideSnackbarOnPush';
 
 const Stack = createStackNavigator();
 
@@ -37,6 +38,7 @@ function getEntryId({ params }) {
 
 export function RootStack({ hasChildren }) {
   const { isMotionReduced } = useTheme();
+  const hideSnackbarOnPush = useHideSnackbarOnPush();
   const screenOptions = {
     headerShown: false,
     cardStyle: { flex: 1 },
@@ -44,7 +46,7 @@ export function RootStack({ hasChildren }) {
   };
 
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={screenOptions} screenListeners={{ state: hideSnackbarOnPush }}>
       {hasChildren ? (
         <>
           <Stack.Screen name={ROUTES.tabs} component={MainTabs} />
