@@ -29,7 +29,7 @@ export function useDiaryForm({ child, entryId, storedDraft, entry, newEntry }) {
   const photoImport = usePhotoImport({ form, draft, childId: child.id });
 
   const values = useWatch({ control: form.control });
-  const { isDirty, isSubmitted } = form.formState;
+  const { isDirty } = form.formState;
   const hasChanges = Boolean(storedDraft) || isDirty || photoImport.isImporting;
 
   const handleChange = useEffectEvent(() => {
@@ -37,10 +37,6 @@ export function useDiaryForm({ child, entryId, storedDraft, entry, newEntry }) {
       draft.writeDraft();
     } else {
       draft.clearDraft();
-    }
-    // One rule spans three fields, and react-hook-form revalidates only the changed one.
-    if (isSubmitted) {
-      form.trigger();
     }
   });
   useEffect(() => handleChange(), [values, hasChanges]);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,8 +19,6 @@ const OUTLIER_DEBOUNCE_MS = 800;
 
 export function MeasurementField({ child, measure }) {
   const { t } = useTranslation();
-  const { trigger } = useFormContext();
-  const { isSubmitted } = useFormState();
   const fieldName = `${measure}Text`;
   const [text, date] = useWatch({ name: [fieldName, 'date'] });
   const debouncedText = useDebouncedValue(text, OUTLIER_DEBOUNCE_MS);
@@ -30,13 +28,6 @@ export function MeasurementField({ child, measure }) {
   const measurement = value === null ? null : assessMeasurement(child, { measure, date, value });
   const termId = getMeasureTermId(measure, child, date);
   const label = t(`growth.form.labels.${termId}`);
-
-  // react-hook-form revalidates only the changed field, but "at least one" spans all three.
-  function revalidateForm() {
-    if (isSubmitted) {
-      trigger();
-    }
-  }
 
   return (
     <>
@@ -49,10 +40,7 @@ export function MeasurementField({ child, measure }) {
               hasError={hasError}
               inputMode="decimal"
               autoComplete="off"
-              onChangeText={(newText) => {
-                onChange(newText);
-                revalidateForm();
-              }}
+              onChangeText={onChange}
               onBlur={() => setTextAtBlur(text)}
             />
             <View aria-live="polite" style={styles.conversion}>
