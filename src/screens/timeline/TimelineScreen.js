@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { UpcomingVisitRow } from '../../components/health/UpcomingVisitRow';
 import { HomeTiles } from '../../components/log/HomeTiles';
 import { Screen } from '../../components/Screen';
+import { ScrollArea } from '../../components/ScrollArea';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TabHeader } from '../../components/TabHeader';
 import { AgeCard } from '../../components/timeline/AgeCard';
@@ -26,34 +27,37 @@ export function TimelineScreen({ navigation }) {
   }
 
   return (
-    <Screen header={<TabHeader title={t('tabs.timeline')} />}>
-      <AgeCard
-        child={child}
-        today={today}
-        currentMilestone={currentMilestone}
-        onOpenMilestone={openMilestone}
-      />
-      <HomeTiles key={child.id} child={child} />
-      <UpcomingVisitRow child={child} />
-      <SectionHeading
-        variant="heading"
-        title={t('timeline.milestones')}
-        detail={
-          currentMilestone &&
-          t('timeline.position', { number: currentMilestone.id, total: MILESTONE_COUNT })
-        }
-      />
-      <CorrectedAgeNotice child={child} date={today} />
-      <View>
-        {periods.map((period) => (
-          <MilestoneRow
-            key={period.milestone.id}
-            period={period}
-            today={today}
-            onPress={() => openMilestone(period.milestone)}
-          />
-        ))}
-      </View>
+    <Screen header={<TabHeader title={t('tabs.timeline')} />} isScrollable={false}>
+      {/* A child switch scrolls to the top, except between twins, whose tiles stay in view. */}
+      <ScrollArea key={child.birthDate}>
+        <AgeCard
+          child={child}
+          today={today}
+          currentMilestone={currentMilestone}
+          onOpenMilestone={openMilestone}
+        />
+        <HomeTiles key={child.id} child={child} />
+        <UpcomingVisitRow child={child} />
+        <SectionHeading
+          variant="heading"
+          title={t('timeline.milestones')}
+          detail={
+            currentMilestone &&
+            t('timeline.position', { number: currentMilestone.id, total: MILESTONE_COUNT })
+          }
+        />
+        <CorrectedAgeNotice child={child} date={today} />
+        <View>
+          {periods.map((period) => (
+            <MilestoneRow
+              key={period.milestone.id}
+              period={period}
+              today={today}
+              onPress={() => openMilestone(period.milestone)}
+            />
+          ))}
+        </View>
+      </ScrollArea>
     </Screen>
   );
 }
