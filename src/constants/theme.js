@@ -12,6 +12,9 @@ export const SWATCHES = {
   purple: '#B3A6EE',
 };
 
+/** The avatar colour of a child who has none. */
+export const DEFAULT_SWATCH_NAME = 'blue';
+
 export const ON_SWATCH_COLOR = COLORS.light.onSwatch;
 export const HIGHLIGHT_COLOR = COLORS.light.surface;
 

@@ -1,6 +1,8 @@
+import { DEFAULT_SWATCH_NAME, SWATCHES } from '../constants/theme';
 import { createChildSchema } from '../domain/childSchema';
 import { useSaveChildMutation } from '../store/childEndpoints';
 import { toCalendarDate } from '../utils/calendarDate';
+import { useChildren } from './useChildren';
 import { useSchemaForm } from './useSchemaForm';
 
 const NEW_CHILD = {
@@ -8,14 +10,23 @@ const NEW_CHILD = {
   birthDate: null,
   expectedBirthDate: null,
   sex: 'unstated',
-  color: null,
 };
+
+/** Siblings can share an initial, and then only the colour tells their avatars apart. */
+function suggestColor(siblings) {
+  if (siblings.length === 0) {
+    return null;
+  }
+  const usedColors = siblings.map((sibling) => sibling.color ?? DEFAULT_SWATCH_NAME);
+  return Object.keys(SWATCHES).findLast((color) => !usedColors.includes(color)) ?? null;
+}
 
 /** Edits `child`, or a new child without it. `submitChild(values)` resolves to the child's id. */
 export function useChildForm({ child, earliestRecordDate } = {}) {
   const [saveChild] = useSaveChildMutation();
+  const children = useChildren();
   const form = useSchemaForm({
-    defaultValues: child ?? NEW_CHILD,
+    defaultValues: child ?? { ...NEW_CHILD, color: suggestColor(children) },
     createSchema: (now) =>
       createChildSchema({
         today: toCalendarDate(now),
