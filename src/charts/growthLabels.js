@@ -54,11 +54,11 @@ function spreadLabelPositions([y3, y15, y50, y85, y97], plot, spacing) {
 }
 
 /** `lastSample` is the `{ ageDays, values }` at which the curves end. */
-export function buildCurveLabels(lastSample, { plot, scaleAge, scaleValue }, fontSize) {
+export function buildCurveLabels(lastSample, { plot, scaleValue }, fontSize) {
   const positions = spreadLabelPositions(lastSample.values.map(scaleValue), plot, fontSize);
   return CURVE_PERCENTILES.map((percentile, index) => ({
     text: String(percentile),
-    x: scaleAge(lastSample.ageDays) + CURVE_LABEL_GAP_EM * fontSize,
+    x: plot.right + CURVE_LABEL_GAP_EM * fontSize,
     y: positions[index] + CENTER_TO_BASELINE_EM * fontSize,
     anchor: 'start',
   }));

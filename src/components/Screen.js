@@ -9,14 +9,15 @@ import { ScrollArea } from './ScrollArea';
 
 /**
  * Owns the gradient, safe areas, scrolling and the keyboard. `header` and `footer` stay fixed.
- * Pass `isScrollable={false}` when `children` scroll by themselves.
+ * Pass `isScrollable={false}` when `children` scroll by themselves, and also `isEdgeToEdge` when
+ * they include the bottom inset in their own content.
  */
-export function Screen({ header, footer, isScrollable = true, children }) {
+export function Screen({ header, footer, isScrollable = true, isEdgeToEdge = isScrollable, children }) {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   // Scrolling content passes under the home indicator and carries the inset itself.
-  const contentInset = isScrollable && !footer ? bottomInset : 0;
+  const contentInset = isEdgeToEdge && !footer ? bottomInset : 0;
   const paddingBottom = bottomInset - contentInset;
 
   return (

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
@@ -20,6 +21,7 @@ export function GrowthChartList({ child, entries, initialMeasure, initialEntryId
   const { t } = useTranslation();
   const { isMotionReduced } = useTheme();
   const today = useToday();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   const listRef = useRef(null);
   const chartState = useGrowthChartState({ child, entries, initialMeasure, initialEntryId });
   const { measure, measurements, selectedMeasurement, ageRange } = chartState;
@@ -68,7 +70,7 @@ export function GrowthChartList({ child, entries, initialMeasure, initialEntryId
       ListFooterComponent={hasPercentiles ? <Footnote text={t('growth.notes.percentile')} /> : null}
       ListFooterComponentStyle={styles.footer}
       windowSize={5}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }
