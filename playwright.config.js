@@ -42,6 +42,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'accessibility', testDir: 'test/screenshots' },
     defineScreenshotProject('light', {}),
     defineScreenshotProject('dark', { colorScheme: 'dark' }),
     defineScreenshotProject('small', {

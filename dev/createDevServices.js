@@ -35,5 +35,7 @@ export async function createDevServices({ isDemo }) {
     reminderScheduler: createMemoryReminderScheduler({ isInitiallyGranted: true }),
   };
   await seedDemoFamily(services);
+  // Browser tests simulate denied permissions and failures through this global.
+  globalThis.demoServices = services;
   return services;
 }

@@ -12,7 +12,13 @@ import { ScrollArea } from './ScrollArea';
  * Pass `isScrollable={false}` when `children` scroll by themselves, and also `isEdgeToEdge` when
  * they include the bottom inset in their own content.
  */
-export function Screen({ header, footer, isScrollable = true, isEdgeToEdge = isScrollable, children }) {
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  isEdgeToEdge = isScrollable,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;

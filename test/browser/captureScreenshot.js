@@ -1,5 +1,3 @@
-const SETTLE_DURATION_MS = 300;
-
 /** Runs in the page. Approximates the system text size, which a browser does not pass to the app. */
 function scaleText(textScale) {
   const selector = 'div[dir], h1, input, textarea';
@@ -27,7 +25,6 @@ function measureOverflow() {
 /** With `isFullHeight`, the viewport grows for the capture until nothing scrolls. */
 export async function captureScreenshot(page, { path, textScale, isFullHeight }) {
   const viewport = page.viewportSize();
-  await page.waitForTimeout(SETTLE_DURATION_MS);
   if (textScale !== 1) {
     await page.evaluate(scaleText, textScale);
   }

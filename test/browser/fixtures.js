@@ -2,8 +2,11 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
 import { captureScreenshot } from './captureScreenshot';
+import { listAccessibilityFindings } from './listAccessibilityFindings';
 
 export { expect };
+
+const RENDER_DELAY_MS = 300;
 
 const EXPECTED_ERROR_PATTERNS = [
   // Failures that the app handles go through logError.
@@ -34,15 +37,24 @@ export const test = baseTest.extend({
     expect(errorMessages).toEqual([]);
   },
 
-  /** `captureScreen(name, { isFullHeight })` writes screenshots/<variant>/<name>.png. */
-  async captureScreen({ page, textScale }, provideFixture, testInfo) {
-    const variant = testInfo.project.name.replace('screenshots-', '');
-    await provideFixture((name, options) =>
-      captureScreenshot(page, {
-        path: `screenshots/${variant}/${name}.png`,
-        textScale,
-        ...options,
-      }),
-    );
+  /**
+   * `captureScreen(name, { isFullHeight })` writes screenshots/<variant>/<name>.png. In the
+   * accessibility project, it checks the screen instead.
+   */
+  async captureScreen({ page, textScale }, provideFixture, { project }) {
+    async function checkAccessibility(name) {
+      expect.soft(await listAccessibilityFindings(page), name).toEqual([]);
+    }
+
+    async function saveScreenshot(name, options) {
+      const path = `screenshots/${project.name.replace('screenshots-', '')}/${name}.png`;
+      await captureScreenshot(page, { path, textScale, ...options });
+    }
+
+    const handleScreen = project.name === 'accessibility' ? checkAccessibility : saveScreenshot;
+    await provideFixture(async (name, options) => {
+      await page.waitForTimeout(RENDER_DELAY_MS);
+      await handleScreen(name, options);
+    });
   },
 });

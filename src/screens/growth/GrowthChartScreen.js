@@ -28,7 +28,11 @@ export function GrowthChartScreen({ navigation, route }) {
   return (
     <QueryScreen query={query} title={title}>
       {(entries) => (
-        <Screen isScrollable={false} isEdgeToEdge header={<ScreenHeader title={title} actions={addButton} />}>
+        <Screen
+          isScrollable={false}
+          isEdgeToEdge
+          header={<ScreenHeader title={title} actions={addButton} />}
+        >
           <GrowthChartList
             child={child}
             entries={entries}
