@@ -11,6 +11,8 @@ it('blocks a birth date in the future with a date error', async () => {
 
   await pressButton('See the timeline');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('The date of birth cannot be in the future.');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'That date is in the future. Choose today or an earlier date.',
+  );
   expect(await listChildren(database)).toEqual([]);
 });

@@ -122,7 +122,7 @@ describe('editing a child', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/^No correction is needed/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/^The due date is only needed/);
   });
 
   it('removes the due date', async () => {

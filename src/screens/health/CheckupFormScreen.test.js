@@ -34,7 +34,7 @@ it('shows the saved date and the trimmed note in the row', async () => {
 
 it.each([
   ['Not yet', false],
-  ['Not given', true],
+  ['Skipped', true],
 ])('clears the date and keeps the note for "%s"', async (stateLabel, isSkipped) => {
   const { readDose } = await openDoseForm(GIVEN_DOSE);
 
@@ -60,7 +60,7 @@ it('ignores an invalid date that the chosen status hides', async () => {
   const { readDose } = await openDoseForm(GIVEN_DOSE);
   await pickDate('Date', '2027-01-09');
 
-  await pressRadio('Not given');
+  await pressRadio('Skipped');
   await pressButton('Save');
 
   expect(await readDose()).toMatchObject({ isSkipped: true });

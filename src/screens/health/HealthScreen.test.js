@@ -95,7 +95,7 @@ describe('an open visit of the last 30 days', () => {
 
     await pressButton('Not held, 6-week visit');
 
-    expect(queryButton('6-week visit, Not held, 1 vaccine is still open')).toBeOnTheScreen();
+    expect(queryButton('6-week visit, Not held, 1 vaccine remaining')).toBeOnTheScreen();
   });
 });
 

@@ -14,7 +14,7 @@ import {
 const FAMILY = [buildChild(), buildSibling()];
 const NAP = { start: '2027-01-08T13:00', end: '2027-01-08T14:00' };
 const RUNNING_SLEEP = { start: '2027-01-08T17:30' };
-const OVERLAP_WARNING = /^This overlaps 13:00 – 14:00/;
+const OVERLAP_WARNING = /^This overlaps another sleep \(13:00 – 14:00\)/;
 
 async function openForm(buttonName, options) {
   const app = await renderLogApp({ segment: 'Sleep', now: '2027-01-08T18:00', ...options });

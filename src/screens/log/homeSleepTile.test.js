@@ -128,7 +128,7 @@ describe('Undo', () => {
 
     await pressButton('Undo');
 
-    expect(screen.getByText(/^This has been changed since/)).toBeOnTheScreen();
+    expect(screen.getByText(/^The log has changed in the meantime/)).toBeOnTheScreen();
     expect(await listSleeps()).toMatchObject([{ note: 'In the pram' }]);
   });
 

@@ -69,7 +69,7 @@ describe('a skill marked as noticed', () => {
 
     await pressButton('Nå: De første smilene');
 
-    expect(screen.getByText('Lagt merke til 8. januar')).toBeOnTheScreen();
+    expect(screen.getByText('Oppdaget 8. januar')).toBeOnTheScreen();
   });
 
   it('takes another date', async () => {
