@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import {
@@ -11,6 +10,7 @@ import { COLORS, FONTS } from '../constants/theme';
 import { useServices } from '../context/ServicesContext';
 import { ThemeContext } from '../context/ThemeContext';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { SystemBars } from './SystemBars';
 
 const PAPER_FONTS = configureFonts({
   config: { fontFamily: FONTS.extraBold, fontWeight: 'normal', letterSpacing: 0 },
@@ -60,7 +60,7 @@ export function ThemeProvider({ themeSetting, children }) {
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <SystemBars />
       <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
     </ThemeContext>
   );

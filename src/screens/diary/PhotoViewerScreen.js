@@ -1,10 +1,10 @@
-import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoPager } from '../../components/diary/PhotoPager';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SystemBars } from '../../components/SystemBars';
 import { COLORS } from '../../constants/theme';
 import { ThemeContext, useTheme } from '../../context/ThemeContext';
 import { formatEntryTitle } from '../../i18n/formatEntryTitle';
@@ -19,7 +19,7 @@ export function PhotoViewerScreen({ route }) {
 
   return (
     <ThemeContext value={darkTheme}>
-      <StatusBar style="light" />
+      <SystemBars />
       <QueryScreen query={entryQuery} title={t('tabs.diary')}>
         {(entry) => (
           <Screen
