@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useDismissKeyboard } from '../../hooks/useDismissKeyboard';
 import { logError } from '../../utils/logError';
 import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
@@ -25,6 +26,8 @@ function SystemDialog({ initialValue, pickerProps, onConfirm, onClose }) {
       onClose();
     },
   });
+
+  useDismissKeyboard();
 
   return <DateTimePicker is24Hour {...pickerProps} {...stableProps} />;
 }

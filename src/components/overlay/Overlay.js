@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Animated, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { MOTION_DURATION_MS, SPACING } from '../../constants/theme';
 import { RegisterOverlayContext } from '../../context/OverlayContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useDismissKeyboard } from '../../hooks/useDismissKeyboard';
 import { useEntranceAnimation } from '../../hooks/useEntranceAnimation';
 
 const MAX_HEIGHT_RATIO = 0.86;
@@ -19,10 +20,8 @@ function OverlayPanel({ label, onClose, layoutStyle, panelStyle, children }) {
   const progress = useEntranceAnimation(MOTION_DURATION_MS);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SPACING.xl, 0] });
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    return registerOverlay();
-  }, [registerOverlay]);
+  useDismissKeyboard();
+  useEffect(() => registerOverlay(), [registerOverlay]);
 
   return (
     <Portal>
