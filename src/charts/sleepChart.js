@@ -1,17 +1,12 @@
 import { getHours } from 'date-fns/getHours';
 import { getMinutes } from 'date-fns/getMinutes';
 
-import { DAYS_PER_WEEK, MINUTES_PER_HOUR } from '../constants/time';
+import { MINUTES_PER_HOUR } from '../constants/time';
 import { listDailySleepIntervals } from '../domain/sleepTotals';
-import { addCalendarDays, toCalendarDate } from '../utils/calendarDate';
+import { listWeekDates } from '../domain/week';
+import { toCalendarDate } from '../utils/calendarDate';
 
 const HOURS_PER_DAY = 24;
-
-/** Returns the seven days that end `weekOffset` weeks before `today`. */
-export function getWeekRange(today, weekOffset = 0) {
-  const endDate = addCalendarDays(today, -weekOffset * DAYS_PER_WEEK);
-  return { startDate: addCalendarDays(endDate, 1 - DAYS_PER_WEEK), endDate };
-}
 
 /** Uses clock time, not elapsed time, so that the axis also holds on days of 23 and 25 hours. */
 function getDayRatio(instant, date) {
@@ -31,8 +26,8 @@ function buildBar({ date, start, end }) {
 /** Returns `{ date, bars }` for seven days from `startDate`. Ratios are of the 24-hour axis. */
 export function buildSleepChartRows(sleepLogs, { startDate, now }) {
   const intervals = listDailySleepIntervals(sleepLogs, now);
-  return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
-    const date = addCalendarDays(startDate, dayIndex);
-    return { date, bars: intervals.filter((interval) => interval.date === date).map(buildBar) };
-  });
+  return listWeekDates(startDate).map((date) => ({
+    date,
+    bars: intervals.filter((interval) => interval.date === date).map(buildBar),
+  }));
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
+import { joinWithComma } from '../utils/text';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -24,7 +25,7 @@ export function ListRow({
   ...containerProps
 }) {
   const Container = containerProps.onPress ? Touchable : View;
-  const label = containerProps.onPress && [title, subtitle, value].filter(Boolean).join(', ');
+  const label = containerProps.onPress && joinWithComma([title, subtitle, value]);
 
   return (
     <View style={styles.row}>

@@ -1,4 +1,4 @@
-import { toCalendarDate } from '../utils/calendarDate';
+import { getEarliestDate, toCalendarDate } from '../utils/calendarDate';
 
 export function listChildren(database) {
   return database.getAll('SELECT * FROM children ORDER BY createdAt, id');
@@ -43,5 +43,5 @@ export async function getEarliestRecordDate(database, childId) {
   const dates = rows.map(({ date, instant }) =>
     instant === null ? date : toCalendarDate(instant),
   );
-  return dates.filter(Boolean).sort()[0] ?? null;
+  return getEarliestDate(dates) ?? null;
 }

@@ -3,7 +3,7 @@ import { initialMigration } from './migrations/001-initial';
 /** Append only: the migration at index N takes the schema from version N to version N + 1. */
 const MIGRATIONS = [initialMigration];
 
-export const SCHEMA_VERSION = MIGRATIONS.length;
+const SCHEMA_VERSION = MIGRATIONS.length;
 
 export class NewerSchemaError extends Error {
   constructor(storedVersion) {

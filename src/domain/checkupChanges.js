@@ -1,4 +1,5 @@
 /** A change is `{ checkupId, ...fields }` and names only the record fields that it replaces. */
+import { getEarliestDate } from '../utils/calendarDate';
 import { trimToNull } from '../utils/text';
 import { getMaxRecordDate } from './fieldSchemas';
 import { isAfterLastDate } from './vaccination';
@@ -7,7 +8,7 @@ import { isOpen } from './visits';
 /** Returns the date of `item`, or the latest date that a record may have if that is earlier. */
 export function getRecordDate(child, item, today) {
   const maxDate = getMaxRecordDate({ birthDate: child.birthDate, today });
-  return item.date < maxDate ? item.date : maxDate;
+  return getEarliestDate([item.date, maxDate]);
 }
 
 /** A leftover dose without an appointment may have been given at its visit or on any day since. */

@@ -2,7 +2,14 @@
 import { startOfYear } from 'date-fns/startOfYear';
 
 import { MONTHS_PER_YEAR } from '../constants/time';
-import { addCalendarMonths, getLatestDate, toCalendarDate, toInstant } from '../utils/calendarDate';
+import {
+  addCalendarMonths,
+  getEarliestDate,
+  getLatestDate,
+  isDateInRange,
+  toCalendarDate,
+  toInstant,
+} from '../utils/calendarDate';
 import { getMaxRecordDate } from './fieldSchemas';
 
 /** A part is held in memory while it is printed, and running out of memory cannot be caught. */
@@ -18,7 +25,7 @@ export function getPresetRanges({ birthDate, today, outline }) {
 
   return {
     everything: { startDate: birthDate, endDate },
-    firstYear: { startDate: birthDate, endDate: firstBirthday < endDate ? firstBirthday : endDate },
+    firstYear: { startDate: birthDate, endDate: getEarliestDate([firstBirthday, endDate]) },
     thisYear: { startDate: getLatestDate([yearStartDate, birthDate]), endDate },
   };
 }
@@ -29,9 +36,8 @@ export function setRangeBound(range, bound, date) {
   return newRange.startDate <= newRange.endDate ? newRange : { startDate: date, endDate: date };
 }
 
-/** Both ends of the range are included. */
-export function filterByRange(outline, { startDate, endDate }) {
-  return outline.filter(({ date }) => startDate <= date && date <= endDate);
+export function filterByRange(outline, range) {
+  return outline.filter(({ date }) => isDateInRange(date, range));
 }
 
 function hasCapacity(part, photoCount) {

@@ -4,7 +4,7 @@ import { string } from 'yup';
 import { getLatestDate } from '../utils/calendarDate';
 import { countCodePoints, toSingleLine } from '../utils/text';
 
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 /** SQLite bindings end a string at U+0000, which would drop all pasted text after it. */
 function removeNullCharacters(text) {

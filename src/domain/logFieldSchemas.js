@@ -1,11 +1,11 @@
 /** Field rules that the sleep and feed forms share. Each error message is a translation key. */
 import { boolean, number } from 'yup';
 
-import { toCalendarDate } from '../utils/calendarDate';
+import { getEarliestDate, toCalendarDate } from '../utils/calendarDate';
 
 /** Travel across time zones can put `birthDate` after `today`; logging must still work. */
 export function getMinLogDate(birthDate, today) {
-  return birthDate < today ? birthDate : today;
+  return getEarliestDate([birthDate, today]);
 }
 
 /** A clock set back can put `storedInstant` after `now`; it remains valid. */

@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from '../constants/time';
-import { addCalendarDays, toCalendarDate, toInstant } from '../utils/calendarDate';
+import { addCalendarDays, isDateInRange, toCalendarDate, toInstant } from '../utils/calendarDate';
 import { groupAdjacent } from '../utils/groupAdjacent';
 import { sumNumbers } from '../utils/sumNumbers';
 import { countMinutesBetween } from './logTime';
@@ -62,7 +62,7 @@ function calculateDailyAverage(minutesByDay, today) {
  * `minutesByDay` and of the average. `averageMinutes` and `longestMinutes` are null without sleep.
  */
 export function summarizeSleep(sleepLogs, { startDate, endDate, now }) {
-  const isInRange = (date) => date >= startDate && date <= endDate;
+  const isInRange = (date) => isDateInRange(date, { startDate, endDate });
   const minutesByDay = Object.fromEntries(
     Object.entries(sumSleepMinutesByDay(sleepLogs, now)).filter(([date]) => isInRange(date)),
   );

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../utils/calendarDate';
+import { addCalendarDays, isDateInRange } from '../utils/calendarDate';
 import { findNextVisit, isOpen, listPendingAttendances, sortByDate } from './visits';
 
 const RECENT_VISIT_DAYS = 30;
@@ -36,8 +36,6 @@ export function groupVisits(visits, today) {
 
 /** Returns the first pending attendance from `today` to 7 days ahead, or null. */
 export function findUpcomingAttendance(visits, today) {
-  const endDate = addCalendarDays(today, UPCOMING_VISIT_DAYS);
-  return (
-    listPendingAttendances(visits).find(({ date }) => today <= date && date <= endDate) ?? null
-  );
+  const range = { startDate: today, endDate: addCalendarDays(today, UPCOMING_VISIT_DAYS) };
+  return listPendingAttendances(visits).find(({ date }) => isDateInRange(date, range)) ?? null;
 }

@@ -1,24 +1,17 @@
-import { DAYS_PER_WEEK } from '../constants/time';
-import { addCalendarDays, toCalendarDate } from '../utils/calendarDate';
+import { toCalendarDate } from '../utils/calendarDate';
 import { sumFeedsByDay } from './feedTotals';
 import { summarizeSleep } from './sleepTotals';
 import { getSkill } from './timeline';
 import { buildVisits, findNextVisit, sortByDate } from './visits';
+import { getWeekRange, listWeekDates } from './week';
 
 const MAX_SKILL_COUNT = 8;
 
-/** Returns the seven days that end with `today`. */
-export function getSummaryLogRange(today) {
-  return { startDate: addCalendarDays(today, 1 - DAYS_PER_WEEK), endDate: today };
-}
-
 function summarizeLogs({ child, sleepLogs, feedLogs, now }) {
-  const range = getSummaryLogRange(toCalendarDate(now));
+  const range = getWeekRange(toCalendarDate(now));
   const { minutesByDay, averageMinutes } = summarizeSleep(sleepLogs, { ...range, now });
   const feedTotalsByDay = sumFeedsByDay(feedLogs);
-  const days = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
-    addCalendarDays(range.startDate, index),
-  )
+  const days = listWeekDates(range.startDate)
     .filter((date) => date >= child.birthDate)
     .map((date) => ({ date, sleepMinutes: minutesByDay[date], ...feedTotalsByDay[date] }));
 

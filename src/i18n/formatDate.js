@@ -49,6 +49,11 @@ export function formatDateRange(startDate, endDate, today) {
   return `${formatDateAs(startDate, 'shortWithYear')} – ${formatDateAs(endDate, 'shortWithYear')}`;
 }
 
+/** "Fri" */
+export function formatWeekday(date) {
+  return capitalizeText(formatDateAs(date, 'shortWeekday'));
+}
+
 /** "January 2027" */
 export function formatMonth(date) {
   return capitalizeText(formatDateAs(date, 'monthWithYear'));

@@ -5,10 +5,10 @@ import { countDaysBetween, toCalendarDate } from '../utils/calendarDate';
 import { capitalizeText, joinWithDot } from '../utils/text';
 import {
   formatDate,
-  formatDateAs,
   formatRelativeDate,
   formatShortDate,
   formatTime,
+  formatWeekday,
 } from './formatDate';
 import { i18n, localizeText } from './i18n';
 
@@ -19,7 +19,7 @@ function formatAppointmentDay(date, today) {
   if (Math.abs(countDaysBetween(today, date)) <= 1) {
     return formatRelativeDate(date, today);
   }
-  return capitalizeText(`${formatDateAs(date, 'shortWeekday')} ${formatShortDate(date, today)}`);
+  return `${formatWeekday(date)} ${formatShortDate(date, today)}`;
 }
 
 /** "Around 29 January" for a computed date, and "Fri 29 Jan at 10:30" for an appointment. */

@@ -1,7 +1,7 @@
-import { formatDateAs, formatTime } from '../i18n/formatDate';
+import { formatDateAs, formatTime, formatWeekday } from '../i18n/formatDate';
 import { formatDuration } from '../i18n/formatDuration';
+import { formatAmount } from '../i18n/formatLog';
 import { i18n } from '../i18n/i18n';
-import { capitalizeText } from '../utils/text';
 import { css, html } from './html';
 
 export const LOG_STYLES = css`
@@ -25,11 +25,11 @@ const COLUMNS = [
   { key: 'sleepMinutes', formatValue: formatDuration },
   { key: 'feedCount', formatValue: String },
   { key: 'durationMin', formatValue: formatDuration },
-  { key: 'amountMl', formatValue: (amountMl) => i18n.t('food.amountMl', { amountMl }) },
+  { key: 'amountMl', formatValue: formatAmount },
 ];
 
 function renderDayRow(day, columns) {
-  const weekday = capitalizeText(formatDateAs(day.date, 'shortWeekday'));
+  const weekday = formatWeekday(day.date);
   const cells = columns.map(({ key, formatValue }) => (day[key] ? formatValue(day[key]) : '–'));
 
   return html`

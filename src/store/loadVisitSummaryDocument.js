@@ -3,7 +3,8 @@ import { listFeedLogsInRange } from '../database/feedLogRepository';
 import { listGrowthEntries } from '../database/growthRepository';
 import { listSkillObservations } from '../database/skillObservationRepository';
 import { listSleepLogsInRange } from '../database/sleepLogRepository';
-import { buildVisitSummary, getSummaryLogRange } from '../domain/visitSummary';
+import { buildVisitSummary } from '../domain/visitSummary';
+import { getWeekRange } from '../domain/week';
 import { createVisitSummaryDocument } from '../pdf/visitSummaryDocument';
 import { toCalendarDate } from '../utils/calendarDate';
 
@@ -11,7 +12,7 @@ import { toCalendarDate } from '../utils/calendarDate';
 export function loadVisitSummaryDocument({ child, visitId }) {
   return async (dispatch, getState, { database }) => {
     const now = Date.now();
-    const logFilter = { childId: child.id, ...getSummaryLogRange(toCalendarDate(now)) };
+    const logFilter = { childId: child.id, ...getWeekRange(toCalendarDate(now)) };
     const records = {
       checkupRecords: await listCheckupRecords(database, child.id),
       growthEntries: await listGrowthEntries(database, child.id),

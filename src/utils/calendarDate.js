@@ -36,3 +36,13 @@ export function countDaysBetween(startDate, endDate) {
 export function getLatestDate(dates) {
   return dates.filter(Boolean).sort().at(-1);
 }
+
+/** Ignores null and undefined items. */
+export function getEarliestDate(dates) {
+  return dates.filter(Boolean).sort().at(0);
+}
+
+/** `startDate` and `endDate` are inclusive. */
+export function isDateInRange(date, { startDate, endDate }) {
+  return startDate <= date && date <= endDate;
+}

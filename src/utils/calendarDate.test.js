@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   countDaysBetween,
+  getEarliestDate,
   getLatestDate,
   toCalendarDate,
   toInstant,
@@ -29,4 +30,8 @@ it('countDaysBetween is negative when endDate precedes startDate', () => {
 
 it('getLatestDate ignores missing dates', () => {
   expect(getLatestDate(['2026-07-15', undefined, '2026-07-16', null])).toBe('2026-07-16');
+});
+
+it('getEarliestDate ignores missing dates', () => {
+  expect(getEarliestDate([null, '2026-07-16', undefined, '2026-07-15'])).toBe('2026-07-15');
 });

@@ -39,3 +39,8 @@ export function capitalizeText(text) {
 export function joinWithDot(parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins the non-empty `parts` with a comma, at which a screen reader pauses. */
+export function joinWithComma(parts) {
+  return parts.filter(Boolean).join(', ');
+}

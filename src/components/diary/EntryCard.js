@@ -10,6 +10,7 @@ import {
   formatEntryPhotoCount,
 } from '../../i18n/formatEntryDetails';
 import { formatEntryTitle } from '../../i18n/formatEntryTitle';
+import { joinWithComma } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { EntryDetails } from './EntryDetails';
@@ -32,11 +33,7 @@ export function EntryCard({ child, entry, searchText }) {
   }
 
   return (
-    <Card
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={openEntry}
-      style={styles.card}
-    >
+    <Card aria-label={joinWithComma(labelParts)} onPress={openEntry} style={styles.card}>
       {entry.photos.length > 0 && <PhotoCollage photos={entry.photos} />}
       <View style={styles.text}>
         <EntryDetails child={child} entry={entry} hasYear={false} />

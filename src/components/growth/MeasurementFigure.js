@@ -7,6 +7,7 @@ import {
   formatMeasureName,
   formatPercentileLabel,
 } from '../../i18n/formatGrowth';
+import { joinWithComma } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { OUTLIER_ACCENT } from './OutlierTag';
@@ -22,7 +23,7 @@ export function MeasurementFigure({ child, measurement, onPress }) {
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinWithComma(labelParts)}
       accessibilityHint={t('growth.chart.selectHint')}
       onPress={onPress}
       style={styles.figure}

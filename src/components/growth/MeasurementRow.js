@@ -11,6 +11,7 @@ import {
   formatPercentile,
   formatPercentileLabel,
 } from '../../i18n/formatGrowth';
+import { joinWithComma } from '../../utils/text';
 import { ListRow } from '../ListRow';
 import { OutlierTag } from './OutlierTag';
 
@@ -39,7 +40,7 @@ export function MeasurementRow({ measurement, isSelected, isFirst, isLast, onPre
     >
       {!isFirst && <Divider bold />}
       <ListRow
-        aria-label={labelParts.filter(Boolean).join(', ')}
+        aria-label={joinWithComma(labelParts)}
         accessibilityHint={t('growth.chart.selectHint')}
         title={valueText}
         titleColor={isSelected ? 'primary' : 'text'}

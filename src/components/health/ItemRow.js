@@ -8,6 +8,7 @@ import { exceedsAgeLimit } from '../../domain/vaccination';
 import { useToday } from '../../hooks/useToday';
 import { formatItemSubtitle } from '../../i18n/formatVisit';
 import { localizeText } from '../../i18n/i18n';
+import { joinWithComma } from '../../utils/text';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { ListRow } from '../ListRow';
@@ -31,7 +32,7 @@ export function ItemRow({ child, visit, item }) {
   return (
     <View>
       <ListRow
-        aria-label={[title, subtitle, item.note].filter(Boolean).join(', ')}
+        aria-label={joinWithComma([title, subtitle, item.note])}
         leading={<IconBadge {...getItemAppearance(item)} />}
         title={title}
         subtitle={subtitle}

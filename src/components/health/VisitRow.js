@@ -7,6 +7,7 @@ import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useToday } from '../../hooks/useToday';
 import { formatItemStatus } from '../../i18n/formatVisit';
 import { localizeText } from '../../i18n/i18n';
+import { joinWithComma } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
@@ -22,7 +23,7 @@ export function VisitRow({ child, visit, accent, detail, isCardHeader = false })
 
   return (
     <ListRow
-      aria-label={[title, status, detail].filter(Boolean).join(', ')}
+      aria-label={joinWithComma([title, status, detail])}
       leading={<DateTile date={visit.date} accent={visit.state === 'done' ? 'growth' : accent} />}
       title={title}
       titleVariant={isCardHeader && !isNarrow ? 'heading' : 'bodyStrong'}

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_FONT_SCALE, SPACING } from '../../constants/theme';
+import { joinWithComma } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -28,7 +29,7 @@ export function HomeTile({
 
   return (
     <Card
-      aria-label={[actionLabel, status].filter(Boolean).join(', ')}
+      aria-label={joinWithComma([actionLabel, status])}
       // The border is always there, so that starting a timer does not shift the content.
       borderAccent={timerStart ? accent : 'surface'}
       onPress={() => onPress()}

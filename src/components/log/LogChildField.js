@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChildren } from '../../hooks/useChildren';
-import { ChildAvatar } from '../children/ChildAvatar';
+import { ChildOptionSheet } from '../children/ChildOptionSheet';
 import { FormField } from '../form/FormField';
 import { PickerButton } from '../form/PickerButton';
-import { OptionSheet } from '../overlay/OptionSheet';
 import { useSetFormValues } from './useSetFormValues';
 
 /** Moves a stored log from `child` to a sibling. It is hidden if there is none. */
@@ -13,13 +12,9 @@ export function LogChildField({ child }) {
   const { t } = useTranslation();
   const setFormValues = useSetFormValues();
   const [isOpen, setIsOpen] = useState(false);
-  const options = useChildren().map((option) => ({
-    value: option.id,
-    label: option.name,
-    leading: <ChildAvatar child={option} />,
-  }));
+  const hasSiblings = useChildren().length > 1;
 
-  if (options.length === 1) {
+  if (!hasSiblings) {
     return null;
   }
   return (
@@ -33,9 +28,8 @@ export function LogChildField({ child }) {
             onPress={() => setIsOpen(true)}
           />
           {isOpen && (
-            <OptionSheet
+            <ChildOptionSheet
               title={t('log.child')}
-              options={options}
               value={child.id}
               onChange={(childId) => setFormValues({ childId })}
               onClose={() => setIsOpen(false)}

@@ -8,6 +8,7 @@ import { useUpdateSettings } from '../../hooks/useSettings';
 import { useSurfaceStyle } from '../../hooks/useSurfaceStyle';
 import { useGetFeedStatusQuery } from '../../store/feedEndpoints';
 import { useGetSleepStatusQuery } from '../../store/sleepEndpoints';
+import { joinWithComma } from '../../utils/text';
 import { ChildAvatar } from '../children/ChildAvatar';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -38,7 +39,7 @@ export function TwinButton({ twin }) {
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinWithComma(labelParts)}
       onPress={() => updateSettings({ activeChildId: twin.id })}
       style={[styles.button, surfaceStyle]}
     >

@@ -3,20 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useChildren } from '../../hooks/useChildren';
 import { ChildAvatar } from '../children/ChildAvatar';
+import { ChildOptionSheet } from '../children/ChildOptionSheet';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
-import { OptionSheet } from '../overlay/OptionSheet';
 
 /** Names the child whose diary is exported. With siblings, it opens a choice of child. */
 export function ChildSelect({ child, onChange }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const options = useChildren().map((option) => ({
-    value: option.id,
-    label: option.name,
-    leading: <ChildAvatar child={option} />,
-  }));
-  const buttonProps = options.length > 1 && {
+  const hasSiblings = useChildren().length > 1;
+  const buttonProps = hasSiblings && {
     subtitle: t('diaryExport.changeChild'),
     trailingIcon: 'chevron-down',
     onPress: () => setIsSheetOpen(true),
@@ -28,9 +24,8 @@ export function ChildSelect({ child, onChange }) {
         <ListRow leading={<ChildAvatar child={child} />} title={child.name} {...buttonProps} />
       </ListCard>
       {isSheetOpen && (
-        <OptionSheet
+        <ChildOptionSheet
           title={t('diaryExport.chooseChild')}
-          options={options}
           value={child.id}
           onChange={onChange}
           onClose={() => setIsSheetOpen(false)}

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useToday } from '../../hooks/useToday';
-import { formatDate, formatDateAs } from '../../i18n/formatDate';
+import { formatDate, formatWeekday } from '../../i18n/formatDate';
 import { formatDuration } from '../../i18n/formatDuration';
 import { formatSleepRange } from '../../i18n/formatLog';
-import { capitalizeText } from '../../utils/text';
 import { AppText } from '../AppText';
 
 const AXIS_LABELS = ['00', '06', '12', '18', '24'];
@@ -46,7 +45,7 @@ function ChartRow({ date, bars, totalMinutes }) {
         color={isToday ? 'text' : 'textMuted'}
         style={styles.weekday}
       >
-        {capitalizeText(formatDateAs(date, 'shortWeekday'))}
+        {formatWeekday(date)}
       </AppText>
       <View style={[styles.track, { backgroundColor: colors.sleepTint }]}>
         {bars.map(({ start, leftRatio, widthRatio }) => (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { getWeekRange } from '../../charts/sleepChart';
 import { MS_PER_MINUTE } from '../../constants/time';
 import { summarizeSleep } from '../../domain/sleepTotals';
+import { getWeekRange } from '../../domain/week';
 import { useNow } from '../../hooks/useNow';
 import { useToday } from '../../hooks/useToday';
 import { formatDurationFigure } from '../../i18n/formatDuration';

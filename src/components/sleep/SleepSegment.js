@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getWeekRange } from '../../charts/sleepChart';
 import { ROUTES } from '../../constants/routes';
 import { groupSleepPagesByDay } from '../../domain/sleepTotals';
+import { getWeekRange } from '../../domain/week';
 import { useToday } from '../../hooks/useToday';
 import {
   useGetSleepLogsInRangeQuery,

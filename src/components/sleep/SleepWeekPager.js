@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { buildSleepChartRows, getWeekRange } from '../../charts/sleepChart';
+import { buildSleepChartRows } from '../../charts/sleepChart';
 import { SPACING } from '../../constants/theme';
 import { MS_PER_MINUTE } from '../../constants/time';
 import { summarizeSleep } from '../../domain/sleepTotals';
+import { getWeekRange } from '../../domain/week';
 import { useNow } from '../../hooks/useNow';
 import { useToday } from '../../hooks/useToday';
 import { formatDateRange } from '../../i18n/formatDate';

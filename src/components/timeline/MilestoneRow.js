@@ -6,6 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { MILESTONE_COUNT } from '../../domain/timeline';
 import { formatDateRange } from '../../i18n/formatDate';
 import { localizeText } from '../../i18n/i18n';
+import { joinWithComma } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconBadge } from '../IconBadge';
@@ -33,7 +34,7 @@ export function MilestoneRow({ period, today, onPress }) {
         isLast={milestone.id === MILESTONE_COUNT}
       />
       <Card
-        aria-label={[title, dateRange, stateLabel, daysLeftLabel].filter(Boolean).join(', ')}
+        aria-label={joinWithComma([title, dateRange, stateLabel, daysLeftLabel])}
         accessibilityHint={t('timeline.openHint')}
         borderAccent={isCurrent && 'primary'}
         onPress={onPress}
