@@ -69,6 +69,7 @@ export function PhotoPager({ photos, initialIndex }) {
       <FlatList
         ref={listRef}
         testID="photo-pager"
+        tabIndex={0}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}

@@ -10,7 +10,6 @@ import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
-import { SectionHeading } from '../../components/SectionHeading';
 import { useServices } from '../../context/ServicesContext';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../domain/diaryEntrySchema';
 import { getMaxRecordDate } from '../../domain/fieldSchemas';
@@ -29,7 +28,7 @@ function DiaryForm({ child, entryId, entry, storedDraft, presetValues }) {
   return (
     <FormScreen
       form={diaryForm.form}
-      title={entry ? t('diary.editEntry') : t('diary.newEntry')}
+      title={t('diary.childDiary', { name: child.name })}
       submitLabel={diaryForm.photoImport.isImporting ? t('diary.addingPhotos') : t('common.save')}
       submitButtonProps={diaryForm.photoImport.isImporting && { isBusy: true }}
       savedMessage={t('diary.saved')}
@@ -38,7 +37,6 @@ function DiaryForm({ child, entryId, entry, storedDraft, presetValues }) {
       onDiscard={diaryForm.discardDraft}
       onKeepDraft={diaryForm.keepDraft}
     >
-      <SectionHeading title={t('diary.childDiary', { name: child.name })} />
       {diaryForm.hasDraftFailed && (
         <Notice accent="food" message={t('diary.errors.draftNotSaved')} />
       )}
@@ -77,7 +75,7 @@ export function DiaryFormScreen({ route }) {
   const formDataQuery = useGetDiaryFormDataQuery({ entryId, routeKey: route.key });
 
   return (
-    <QueryScreen query={formDataQuery} title={t('tabs.diary')}>
+    <QueryScreen query={formDataQuery} title={t('diary.childDiary', { name: child.name })}>
       {(formData) => (
         <DiaryForm
           key={entryId}
