@@ -16,9 +16,9 @@ export function sumFeedsByDay(feedLogs) {
   return totalsByDay;
 }
 
-/** Groups pages of `{ rows, totalsByDay }` into `{ date, rows, totals }`, newest first. */
+/** Groups pages of `{ rows, rangeLogs }` into `{ date, rows, totals }`, newest first. */
 export function groupFeedPagesByDay(pages) {
-  const totalsByDay = Object.assign({}, ...pages.map((page) => page.totalsByDay));
+  const totalsByDay = Object.assign({}, ...pages.map((page) => sumFeedsByDay(page.rangeLogs)));
   const feedLogs = pages.flatMap((page) => page.rows);
   return groupAdjacent(feedLogs, ({ start }) => toCalendarDate(start)).map(({ key, items }) => ({
     date: key,

@@ -3,9 +3,10 @@ import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { appActivated, todayChanged } from '../store/todaySlice';
+import { utcOffsetChanged } from '../store/utcOffsetSlice';
 import { addCalendarDays, toCalendarDate, toInstant } from '../utils/calendarDate';
 
-/** Dispatches `appActivated` on start and foreground, and keeps today's date current. */
+/** Dispatches `appActivated` on start and foreground, and keeps the date and time zone current. */
 export function useAppLifecycle() {
   const dispatch = useDispatch();
 
@@ -21,6 +22,7 @@ export function useAppLifecycle() {
 
     function handleActivation() {
       refreshToday();
+      dispatch(utcOffsetChanged(new Date().getTimezoneOffset()));
       dispatch(appActivated());
     }
 

@@ -6,6 +6,7 @@ import { recheckReminderPermission } from './reminderEndpoints';
 import { createReminderListener } from './reminderListener';
 import { selectSettings, settingsChanged, settingsSlice } from './settingsSlice';
 import { appActivated, todaySlice } from './todaySlice';
+import { selectUtcOffset, utcOffsetSlice } from './utcOffsetSlice';
 
 /** `dependencies` is the services plus `database`; thunks, endpoints and listeners receive it. */
 export function createStore(dependencies, settings) {
@@ -18,10 +19,15 @@ export function createStore(dependencies, settings) {
     actionCreator: appActivated,
     effect: (action, { dispatch }) => dispatch(recheckReminderPermission()),
   });
+  listeners.startListening({
+    predicate: (action, state, previousState) =>
+      selectUtcOffset(state) !== selectUtcOffset(previousState),
+    effect: (action, { dispatch }) => dispatch(api.util.invalidateTags(['SleepLog', 'FeedLog'])),
+  });
   listeners.startListening(createReminderListener());
 
   return configureStore({
-    reducer: combineSlices(api, settingsSlice, todaySlice),
+    reducer: combineSlices(api, settingsSlice, todaySlice, utcOffsetSlice),
     preloadedState: { settings },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

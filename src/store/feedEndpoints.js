@@ -21,15 +21,15 @@ async function loadFeedTotals(range, { database }) {
   return sumFeedsByDay(await listFeedLogsInRange(database, range));
 }
 
-/** `totalsByDay` covers the whole of each day in `rows`, so totals do not depend on paging. */
+/** `rangeLogs` covers the whole of each day in `rows`, so totals do not depend on paging. */
 async function loadFeedPage({ queryArg: childId, pageParam: { lastRow } }, { database }) {
   const rows = await listFeedLogs(database, { childId, lastRow, limit: PAGE_SIZE });
   if (rows.length === 0) {
-    return { rows, totalsByDay: {} };
+    return { rows, rangeLogs: [] };
   }
   const startDate = toCalendarDate(rows.at(-1).start);
   const endDate = toCalendarDate(rows[0].start);
-  return { rows, totalsByDay: await loadFeedTotals({ childId, startDate, endDate }, { database }) };
+  return { rows, rangeLogs: await listFeedLogsInRange(database, { childId, startDate, endDate }) };
 }
 
 async function loadFeedStatus(childId, { database }) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { FoodSegment } from '../../components/food/FoodSegment';
 import { GrowthSegment } from '../../components/growth/GrowthSegment';
@@ -10,6 +11,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { LOG_ICONS } from '../../constants/logIcons';
 import { SPACING } from '../../constants/theme';
 import { useActiveChild } from '../../hooks/useChildren';
+import { selectUtcOffset } from '../../store/utcOffsetSlice';
 
 const SEGMENT_ICONS = {
   sleep: LOG_ICONS.sleep,
@@ -20,6 +22,8 @@ const SEGMENT_ICONS = {
 export function LogScreen({ navigation, route }) {
   const { t } = useTranslation();
   const child = useActiveChild();
+  // A new time zone moves sleeps and feeds to other days.
+  const logKey = `${child.id}/${useSelector(selectUtcOffset)}`;
   const segment = route.params?.segment ?? 'sleep';
   const segments = Object.entries(SEGMENT_ICONS).map(([value, icon]) => ({
     value,
@@ -37,8 +41,8 @@ export function LogScreen({ navigation, route }) {
           onChange={(value) => navigation.setParams({ segment: value })}
         />
       </View>
-      {segment === 'sleep' && <SleepSegment key={child.id} child={child} />}
-      {segment === 'food' && <FoodSegment key={child.id} child={child} />}
+      {segment === 'sleep' && <SleepSegment key={logKey} child={child} />}
+      {segment === 'food' && <FoodSegment key={logKey} child={child} />}
       {segment === 'growth' && <GrowthSegment key={child.id} child={child} />}
     </Screen>
   );
