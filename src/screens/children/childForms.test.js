@@ -44,6 +44,10 @@ describe('adding a second child', () => {
     });
   });
 
+  it('suggests a colour that the first child does not have', () => {
+    expect(screen.getByRole('radio', { name: 'Purple' })).toBeChecked();
+  });
+
   it('leads to the timeline of the new child', async () => {
     await pressButton('Add child');
 
@@ -123,6 +127,16 @@ describe('editing a child', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^The due date is only needed/);
+  });
+
+  it('clears the error of the due date when the birth date is corrected', async () => {
+    await openEditForm({ expectedBirthDate: '2026-11-25' });
+    await pickDate('Date of birth', '2026-11-10');
+    await pressButton('Save');
+
+    await pickDate('Date of birth', '2026-10-10');
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('removes the due date', async () => {
