@@ -14,6 +14,15 @@ function listCachedFiles() {
     .flatMap((directory) => directory.list());
 }
 
+/** On Android, expo-image-manipulator ignores a failed write, so a full disk truncates the file. */
+async function assertCompleteJpeg(file) {
+  const bytes = await file.bytes();
+  const hasEndOfImageMarker = bytes[bytes.length - 2] === 0xff && bytes[bytes.length - 1] === 0xd9;
+  if (!hasEndOfImageMarker) {
+    throw new Error(`The encoded JPEG is truncated after ${bytes.length} bytes`);
+  }
+}
+
 /**
  * Every `path` is relative to the photo directory, because the absolute path of the document
  * directory changes when iOS updates the app. Deleting something that is missing succeeds.
@@ -29,6 +38,7 @@ export function createPhotoStorage(photoDirectoryName) {
     async savePhoto(sourceUri, path, maxSidePx) {
       const { uri, width, height } = await encodeJpeg(sourceUri, maxSidePx);
       try {
+        await assertCompleteJpeg(new File(uri));
         const file = getFile(path);
         file.parentDirectory.create({ intermediates: true, idempotent: true });
         await new File(uri).move(file);

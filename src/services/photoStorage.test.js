@@ -19,6 +19,8 @@ const SOURCE_URI = 'file:///mock/cache/ImagePicker/source.heic';
 const ENCODED_URI = 'file:///mock/cache/ImageManipulator/encoded.jpg';
 const PHOTO_URI = 'file:///mock/document/photos/nora/1.jpg';
 const SIBLING_PHOTO_URI = 'file:///mock/document/photos/emil/2.jpg';
+/** The start-of-image and end-of-image markers. */
+const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
 const photoStorage = createPhotoStorage('photos');
 
@@ -26,12 +28,16 @@ function listExisting(uris) {
   return uris.filter((uri) => new File(uri).exists);
 }
 
+function mockEncodedBytes(bytes) {
+  encodeJpeg.mockImplementation(async () => {
+    return { uri: createFakeFile(ENCODED_URI, bytes).uri, width: 1536, height: 2048 };
+  });
+}
+
 beforeEach(async () => {
   jest.clearAllMocks();
   await photoStorage.deleteAll();
-  encodeJpeg.mockImplementation(async () => {
-    return { uri: createFakeFile(ENCODED_URI, 'JPEG').uri, width: 1536, height: 2048 };
-  });
+  mockEncodedBytes(JPEG_BYTES);
 });
 
 describe('savePhoto', () => {
@@ -54,6 +60,16 @@ describe('savePhoto', () => {
     await expect(photoStorage.savePhoto(SOURCE_URI, 'nora/1.jpg', 2048)).rejects.toThrow();
 
     expect(await storedFile.text()).toBe('original');
+  });
+
+  it.each([0, 3])('keeps no JPEG that a full disk truncated to %i bytes', async (byteCount) => {
+    mockEncodedBytes(JPEG_BYTES.slice(0, byteCount));
+
+    await expect(photoStorage.savePhoto(SOURCE_URI, 'nora/1.jpg', 2048)).rejects.toThrow(
+      'truncated',
+    );
+
+    expect(listExisting([ENCODED_URI, PHOTO_URI])).toEqual([]);
   });
 
   it('leaves no temporary file when the move fails', async () => {
@@ -81,7 +97,7 @@ describe('readPhotoBase64', () => {
   it('resolves to a scaled copy', async () => {
     createFakeFile(PHOTO_URI);
 
-    expect(await photoStorage.readPhotoBase64('nora/1.jpg', 1000)).toBe('SlBFRw==');
+    expect(await photoStorage.readPhotoBase64('nora/1.jpg', 1000)).toBe('/9j/2Q==');
     expect(encodeJpeg).toHaveBeenCalledWith(PHOTO_URI, 1000);
   });
 
