@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 
 import { ROUTES } from '../constants/routes';
 import { useTheme } from '../context/ThemeContext';
@@ -42,6 +43,8 @@ export function RootStack({ hasChildren }) {
   const screenOptions = {
     headerShown: false,
     cardStyle: { flex: 1 },
+    // By default, turning off the animation also turns off the swipe back.
+    gestureEnabled: Platform.OS === 'ios',
     ...(isMotionReduced && { animation: 'none' }),
   };
 
