@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listDiaryEntries } from '../src/database/diaryEntryRepository';
 import { buildChild, buildSibling } from './builders/buildChild';
 import { renderApp } from './renderApp';
 import { seedDiaryEntries } from './seedDiaryEntries';
-import { pressButton, pressTab, waitForIdle } from './userActions';
+import { pressButton, pressTab } from './userActions';
 
 export const CAMERA_PHOTO_SIZE = { width: 4000, height: 3000 };
 
@@ -51,25 +51,6 @@ export async function restartIntoDraft({ restartApp }) {
 export async function deleteOpenEntry() {
   await pressButton('Delete');
   await pressButton('Delete');
-}
-
-/** Suspends the next call of `service[methodName]` until the returned function is called. */
-export function suspendNextCall(service, methodName) {
-  const originalMethod = service[methodName];
-  let resolveSuspension;
-  const suspension = new Promise((resolve) => {
-    resolveSuspension = resolve;
-  });
-  service[methodName] = async (...parameters) => {
-    service[methodName] = originalMethod;
-    await suspension;
-    return originalMethod(...parameters);
-  };
-
-  return async function resumeCall() {
-    await act(async () => resolveSuspension());
-    await waitForIdle();
-  };
 }
 
 export function listSavedEntries({ database }) {

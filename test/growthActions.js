@@ -1,18 +1,17 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { upsertGrowthEntry } from '../src/database/growthRepository';
 import { buildChild } from './builders/buildChild';
 import { renderApp } from './renderApp';
+import { seedGrowthEntries } from './seedGrowthEntries';
 import { pressButton, pressTab, waitForIdle } from './userActions';
 
 /** Starts the app with `entries` stored and opens Log > Growth. Other options go to `renderApp`. */
 export async function openGrowthLog({ children = [buildChild()], entries = [], ...options } = {}) {
-  async function seedEntries({ database }) {
-    for (const entry of entries) {
-      await upsertGrowthEntry(database, entry);
-    }
-  }
-  const app = await renderApp({ children, seed: seedEntries, ...options });
+  const app = await renderApp({
+    children,
+    seed: ({ database }) => seedGrowthEntries(database, entries),
+    ...options,
+  });
   await pressTab(/^Logg?$/);
   await pressTab(/^(Growth|Vekst)$/);
   return app;

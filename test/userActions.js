@@ -11,14 +11,14 @@ export async function advanceTime(durationMs) {
 
 /** Takes several steps, because a query can start only after the previous result has rendered. */
 export async function waitForIdle() {
-  for (let step = 0; step < IDLE_STEP_COUNT; step += 1) {
+  for (let stepIndex = 0; stepIndex < IDLE_STEP_COUNT; stepIndex += 1) {
     await advanceTime(IDLE_STEP_MS);
   }
 }
 
 export async function pressControl(role, name, { tapCount = 1 } = {}) {
   const control = screen.getByRole(role, { name });
-  for (let tap = 0; tap < tapCount; tap += 1) {
+  for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {
     fireEvent.press(control);
   }
   await waitForIdle();
@@ -34,6 +34,14 @@ export function pressTab(name) {
 
 export function pressRadio(name) {
   return pressControl('radio', name);
+}
+
+export function pressCheckbox(name, options) {
+  return pressControl('checkbox', name, options);
+}
+
+export function pressSwitch(name) {
+  return pressControl('switch', name);
 }
 
 export async function typeText(label, text) {
@@ -62,4 +70,10 @@ export async function pickTime(label, time) {
 export async function switchChild(name) {
   await pressButton(/^Switch child/);
   await pressRadio(new RegExp(`^${name},`));
+}
+
+/** `app` is the result of `renderApp`. */
+export async function tapReminder(app, reminderId) {
+  act(() => app.services.reminderScheduler.simulateTap(reminderId));
+  await waitForIdle();
 }

@@ -1,6 +1,7 @@
 import { buildCheckupRecord } from '../../test/builders/buildCheckupRecord';
 import { buildChild, buildSibling } from '../../test/builders/buildChild';
 import { createTestDatabase } from '../../test/createTestDatabase';
+import { readQueryPlan } from '../../test/readQueryPlan';
 import {
   listCheckupRecords,
   updateCheckupRecords,
@@ -53,13 +54,9 @@ it('writes nothing when a later change fails', async () => {
 });
 
 it('lists records through the primary key, without a sort', async () => {
-  const getAll = jest.spyOn(database, 'getAll');
-  await listCheckupRecords(database, 'nora');
-  const [sql, parameters] = getAll.mock.lastCall;
+  const plan = await readQueryPlan((recorder) => listCheckupRecords(recorder, 'nora'));
 
-  const plan = await database.getAll(`EXPLAIN QUERY PLAN ${sql}`, parameters);
-
-  expect(plan.map(({ detail }) => detail)).toEqual([
+  expect(plan).toEqual([
     'SEARCH checkupRecords USING INDEX sqlite_autoindex_checkupRecords_1 (childId=?)',
   ]);
 });

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { buildChild, buildSibling } from '../../test/builders/buildChild';
 import { buildDiaryEntry, buildDiaryPhoto } from '../../test/builders/buildDiaryEntry';
 import { createTestDatabase } from '../../test/createTestDatabase';
+import { readQueryPlan } from '../../test/readQueryPlan';
 import { createDiaryEntrySchema } from '../domain/diaryEntrySchema';
 import { getDiaryEntry, listDiaryEntries, upsertDiaryEntry } from './diaryEntryRepository';
 
@@ -136,14 +137,11 @@ describe('listDiaryEntries', () => {
     ['diaryEntriesByDate', { searchText: 'bath' }],
     ['diaryEntriesByMilestone', { milestoneId: 2 }],
   ])('seeks in %s without sorting for the filter %j', async (indexName, filter) => {
-    const database = await createDiary();
-    const getAllSpy = jest.spyOn(database, 'getAll');
-    await listEntryIds(database, { ...filter, lastRow: buildDiaryEntry() });
-    const [sql, parameters] = getAllSpy.mock.calls[0];
+    const plan = await readQueryPlan((database) =>
+      listEntryIds(database, { ...filter, lastRow: buildDiaryEntry() }),
+    );
 
-    const plan = await database.getAll(`EXPLAIN QUERY PLAN ${sql}`, parameters);
-
-    expect(plan.map((step) => step.detail)).toEqual([
+    expect(plan).toEqual([
       expect.stringMatching(`^SEARCH diaryEntries USING INDEX ${indexName} .*date,createdAt,id`),
     ]);
   });

@@ -1,6 +1,7 @@
 import { buildChild, buildSibling } from '../../test/builders/buildChild';
 import { buildDiaryEntry, buildDiaryPhoto } from '../../test/builders/buildDiaryEntry';
 import { createTestDatabase } from '../../test/createTestDatabase';
+import { readQueryPlan } from '../../test/readQueryPlan';
 import { upsertDiaryEntry } from './diaryEntryRepository';
 import { getDiaryOutline } from './diaryExportRepository';
 
@@ -24,12 +25,9 @@ it('lists the entries of one child with their photo counts, oldest first', async
 });
 
 it('reads only covering indexes', async () => {
-  const database = await createTestDatabase();
-  const getAll = (sql, parameters) => database.getAll(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+  const plan = await readQueryPlan((database) => getDiaryOutline(database, 'nora'));
 
-  const plan = await getDiaryOutline({ getAll }, 'nora');
-
-  expect(plan.map((step) => step.detail)).toEqual([
+  expect(plan).toEqual([
     'SEARCH entry USING COVERING INDEX diaryEntriesByDate (childId=?)',
     'CORRELATED SCALAR SUBQUERY 1',
     'SEARCH diaryPhotos USING COVERING INDEX diaryPhotosByEntry (entryId=?)',

@@ -1,19 +1,18 @@
 import { buildChild, buildSibling } from '../../test/builders/buildChild';
 import { buildGrowthEntries, buildGrowthEntry } from '../../test/builders/buildGrowthEntry';
 import { createTestDatabase } from '../../test/createTestDatabase';
+import { readQueryPlan } from '../../test/readQueryPlan';
+import { seedGrowthEntries } from '../../test/seedGrowthEntries';
 import {
   getLatestGrowthValue,
   getLatestGrowthValues,
   listGrowthEntries,
   listGrowthEntryPage,
-  upsertGrowthEntry,
 } from './growthRepository';
 
 async function createDatabaseWithEntries(overridesList) {
   const database = await createTestDatabase([buildChild(), buildSibling()]);
-  for (const entry of buildGrowthEntries(overridesList)) {
-    await upsertGrowthEntry(database, entry);
-  }
+  await seedGrowthEntries(database, buildGrowthEntries(overridesList));
   return database;
 }
 
@@ -56,20 +55,12 @@ it('takes each latest value from the latest entry that has it', async () => {
 });
 
 describe('query plans', () => {
-  /** Returns a database whose reads resolve to the steps of their query plan. */
-  async function createExplainingDatabase() {
-    const database = await createTestDatabase();
-    async function explainQuery(sql, parameters) {
-      const steps = await database.getAll(`EXPLAIN QUERY PLAN ${sql}`, parameters);
-      return steps.map(({ detail }) => detail);
-    }
-    return { getAll: explainQuery, getFirst: explainQuery };
-  }
-
   it('seeks to a later page in the index', async () => {
     const parameters = { childId: 'nora', lastRow: buildGrowthEntry(), limit: 30 };
 
-    expect(await listGrowthEntryPage(await createExplainingDatabase(), parameters)).toEqual([
+    const plan = await readQueryPlan((database) => listGrowthEntryPage(database, parameters));
+
+    expect(plan).toEqual([
       'SEARCH growthEntries USING INDEX growthEntriesByDate (childId=? AND (date,createdAt,id)<(?,?,?))',
     ]);
   });
@@ -79,8 +70,8 @@ describe('query plans', () => {
     ['length', 'growthLengthsByDate'],
     ['head', 'growthHeadsByDate'],
   ])('reads the latest %s from the partial index %s', async (measure, indexName) => {
-    expect(await getLatestGrowthValue(await createExplainingDatabase(), 'nora', measure)).toEqual([
-      `SEARCH growthEntries USING INDEX ${indexName} (childId=?)`,
-    ]);
+    const plan = await readQueryPlan((database) => getLatestGrowthValue(database, 'nora', measure));
+
+    expect(plan).toEqual([`SEARCH growthEntries USING INDEX ${indexName} (childId=?)`]);
   });
 });

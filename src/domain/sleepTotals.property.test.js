@@ -1,4 +1,4 @@
-import { array, assert, constantFrom, integer, property, record, tuple } from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MS_PER_MINUTE } from '../constants/time';
 import { toCalendarDate } from '../utils/calendarDate';
@@ -22,18 +22,19 @@ const FIRST_DATES = [
   '2026-12-30',
 ];
 
-const intervalArbitrary = record({
-  offsetMin: integer({ min: 0, max: 3 * MINUTES_PER_DAY }),
-  durationMin: integer({ min: 1, max: MINUTES_PER_DAY }),
+const intervalArbitrary = fc.record({
+  offsetMin: fc.integer({ min: 0, max: 3 * MINUTES_PER_DAY }),
+  durationMin: fc.integer({ min: 1, max: MINUTES_PER_DAY }),
 });
 
-const sleepLogsArbitrary = tuple(constantFrom(...FIRST_DATES), array(intervalArbitrary)).map(
-  ([firstDate, intervals]) =>
+const sleepLogsArbitrary = fc
+  .tuple(fc.constantFrom(...FIRST_DATES), fc.array(intervalArbitrary))
+  .map(([firstDate, intervals]) =>
     intervals.map(({ offsetMin, durationMin }) => {
       const start = Date.parse(`${firstDate}T12:00Z`) + offsetMin * MS_PER_MINUTE;
       return { start, end: start + durationMin * MS_PER_MINUTE };
     }),
-);
+  );
 
 /** The reference implementation of the union: the first instant of every minute spent asleep. */
 function listSleepingMinutes(sleepLogs) {
@@ -58,22 +59,22 @@ describe.each(TIME_ZONES)('in %s', (timeZone) => {
   beforeEach(() => setTimeZone(timeZone));
 
   it('day totals add up to the union of the sleeps', () => {
-    const totalProperty = property(sleepLogsArbitrary, (sleepLogs) => {
+    const totalProperty = fc.property(sleepLogsArbitrary, (sleepLogs) => {
       const totals = Object.values(sumSleepMinutesByDay(sleepLogs, NOW));
 
       expect(sumNumbers(totals)).toBe(listSleepingMinutes(sleepLogs).length);
     });
 
-    assert(totalProperty, RUN_OPTIONS);
+    fc.assert(totalProperty, RUN_OPTIONS);
   });
 
   it('each minute of sleep counts on the day that contains it', () => {
-    const dayProperty = property(sleepLogsArbitrary, (sleepLogs) => {
+    const dayProperty = fc.property(sleepLogsArbitrary, (sleepLogs) => {
       const expected = countInstantsByDay(listSleepingMinutes(sleepLogs));
 
       expect(sumSleepMinutesByDay(sleepLogs, NOW)).toEqual(expected);
     });
 
-    assert(dayProperty, RUN_OPTIONS);
+    fc.assert(dayProperty, RUN_OPTIONS);
   });
 });

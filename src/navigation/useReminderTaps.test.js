@@ -1,16 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildChild, buildSibling } from '../../test/builders/buildChild';
 import { renderApp } from '../../test/renderApp';
-import { pressButton, typeText, waitForIdle } from '../../test/userActions';
+import { pressButton, tapReminder, typeText } from '../../test/userActions';
 
 let app;
 
-async function tapReminder(title) {
+async function tapReminderByTitle(title) {
   const { reminderScheduler } = app.services;
   const { id } = reminderScheduler.listScheduled().find((reminder) => reminder.title === title);
-  act(() => reminderScheduler.simulateTap(id));
-  await waitForIdle();
+  await tapReminder(app, id);
 }
 
 describe('while the app runs', () => {
@@ -26,13 +25,13 @@ describe('while the app runs', () => {
     ['A new period for Emil', 'A wider world'],
     ['Health centre: Emil', '4-year visit'],
   ])('a tap on "%s" opens "%s"', async (title, expectedHeading) => {
-    await tapReminder(title);
+    await tapReminderByTitle(title);
 
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
 
   it('a tap makes the child of the reminder active', async () => {
-    await tapReminder('A new period for Emil');
+    await tapReminderByTitle('A new period for Emil');
 
     await pressButton('Back');
 
@@ -44,7 +43,7 @@ describe('while the app runs', () => {
     await pressButton('Add child');
     await typeText('Name', 'Iver');
 
-    await tapReminder('A new period for Emil');
+    await tapReminderByTitle('A new period for Emil');
     await pressButton('Back');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Iver');
@@ -53,7 +52,7 @@ describe('while the app runs', () => {
   it('an open sheet does not cover the screen that a tap opens', async () => {
     await pressButton(/^Switch child/);
 
-    await tapReminder('A new period for Emil');
+    await tapReminderByTitle('A new period for Emil');
 
     expect(screen.queryByText('Your children')).toBeNull();
   });

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { buildChild } from '../builders/buildChild';
 import { renderApp } from '../renderApp';
-import { pressButton, pressControl, pressTab } from '../userActions';
+import { pressButton, pressSwitch, pressTab } from '../userActions';
 
 async function enableWithPermissionDenied() {
   const app = await renderApp({ children: [buildChild()] });
   app.services.reminderScheduler.setPermission('denied');
   await pressTab('Settings');
-  await pressControl('switch', 'New milestone');
+  await pressSwitch('New milestone');
   return app;
 }
 

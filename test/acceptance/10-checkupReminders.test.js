@@ -1,6 +1,6 @@
 import { buildChild } from '../builders/buildChild';
 import { renderApp } from '../renderApp';
-import { pressButton, pressControl, pressTab } from '../userActions';
+import { pressButton, pressCheckbox, pressSwitch, pressTab } from '../userActions';
 
 let reminderScheduler;
 
@@ -16,7 +16,7 @@ beforeEach(async () => {
   const { services } = await renderApp({ now: '2027-01-24T12:00', children: [buildChild()] });
   reminderScheduler = services.reminderScheduler;
   await pressTab('Settings');
-  await pressControl('switch', 'Health-centre visit');
+  await pressSwitch('Health-centre visit');
   await pressTab('Health');
 });
 
@@ -25,13 +25,13 @@ it('schedules a reminder for three days from now at 09:00', () => {
 });
 
 it('cancels the reminder when the check-up is marked done', async () => {
-  await pressControl('checkbox', '3-month visit');
+  await pressCheckbox('3-month visit');
 
   expect(listVisitFireDates()).toEqual([]);
 });
 
 it('restores the reminder on undo', async () => {
-  await pressControl('checkbox', '3-month visit');
+  await pressCheckbox('3-month visit');
 
   await pressButton('Undo');
 

@@ -16,3 +16,9 @@ function drawToBase64({ width, height, hue }) {
 export async function drawJpeg(page, { width, height, hue }) {
   return { width, height, base64: await page.evaluate(drawToBase64, { width, height, hue }) };
 }
+
+/** Returns a JPEG test image in the format that `choosePhotos` takes. */
+export async function createJpegFile(page, { width, height }) {
+  const { base64 } = await drawJpeg(page, { width, height, hue: 200 });
+  return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(base64, 'base64') };
+}

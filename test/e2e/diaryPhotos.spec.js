@@ -1,4 +1,5 @@
 import { choosePhotos, UNREADABLE_PHOTO } from '../browser/choosePhotos';
+import { createJpegFile } from '../browser/drawJpeg';
 import { expect, test } from '../browser/fixtures';
 
 const JPEG_START_MARKER_LENGTH = 2;
@@ -16,18 +17,13 @@ const ORIENTATION_6_SEGMENT = Buffer.from(
   'hex',
 );
 
-async function createJpegFile(page, { width, height, exifSegment = Buffer.alloc(0) }) {
-  const dataUrl = await page.evaluate(
-    (size) => Object.assign(document.createElement('canvas'), size).toDataURL('image/jpeg'),
-    { width, height },
-  );
-  const jpeg = Buffer.from(dataUrl.split(',')[1], 'base64');
+function insertExifSegment(file, exifSegment) {
   const buffer = Buffer.concat([
-    jpeg.subarray(0, JPEG_START_MARKER_LENGTH),
+    file.buffer.subarray(0, JPEG_START_MARKER_LENGTH),
     exifSegment,
-    jpeg.subarray(JPEG_START_MARKER_LENGTH),
+    file.buffer.subarray(JPEG_START_MARKER_LENGTH),
   ]);
-  return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer };
+  return { ...file, buffer };
 }
 
 async function startEntryWithPhoto(app, file) {
@@ -78,8 +74,8 @@ test('a photo in an unsaved draft is still there after a reload', async ({ app, 
 });
 
 test('4000×3000 with EXIF orientation 6 becomes 1536×2048', async ({ app, page }) => {
-  const photoOptions = { width: 4000, height: 3000, exifSegment: ORIENTATION_6_SEGMENT };
-  await startEntryWithPhoto(app, await createJpegFile(page, photoOptions));
+  const file = await createJpegFile(page, { width: 4000, height: 3000 });
+  await startEntryWithPhoto(app, insertExifSegment(file, ORIENTATION_6_SEGMENT));
 
   await saveEntry(app);
 

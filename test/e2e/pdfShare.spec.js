@@ -1,4 +1,5 @@
-import { drawJpeg } from '../browser/drawJpeg';
+import { choosePhotos } from '../browser/choosePhotos';
+import { createJpegFile } from '../browser/drawJpeg';
 import { expect, test } from '../browser/fixtures';
 import { printPdf } from '../browser/printPdf';
 
@@ -19,15 +20,12 @@ test('an entry written in the app is printed with its text and a 1,000 px photo'
   context,
 }) => {
   await app.openDemo({ hasRecords: false });
-  const { base64 } = await drawJpeg(page, { width: 3000, height: 4000, hue: 200 });
-  const file = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(base64, 'base64') };
-  page.once('filechooser', (fileChooser) => fileChooser.setFiles(file));
+  const file = await createJpegFile(page, { width: 3000, height: 4000 });
   await app.pressTab('Diary');
   await app.pressButton('Write the first entry');
   await app.typeText('Title', 'Sa <mamma> & lo <3');
   await app.typeText('Text', 'Blåbær\npå skjea');
-  await app.pressButton('Choose photos');
-  await page.getByText('Cover', { exact: true }).waitFor();
+  await choosePhotos(app, [file]);
   await app.pressButton('Save');
   await app.pressButton('Export as PDF');
   await app.pressButton('Preview');

@@ -18,7 +18,7 @@ const INITIAL_STATE = {
   hasSettings: true,
 };
 
-async function seed(storage) {
+async function seedTwoChildren(storage) {
   for (const child of [buildChild(), buildSibling()]) {
     await saveChild(storage.database, child, Date.now());
     await seedChildRecords(storage, child);
@@ -77,7 +77,7 @@ it.each([
 ])(
   'a kill at any step of %s leaves all or none of it',
   async (title, runOperation, expectedChanges) => {
-    const states = await listStatesAfterKill({ seed, runOperation, readState });
+    const states = await listStatesAfterKill({ seed: seedTwoChildren, runOperation, readState });
 
     expect(states).toEqual([INITIAL_STATE, { ...INITIAL_STATE, ...expectedChanges }]);
   },

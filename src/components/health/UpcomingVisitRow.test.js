@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderHealthTab } from '../../../test/renderHealthTab';
-import { pressButton, pressControl, pressTab } from '../../../test/userActions';
+import { pressButton, pressCheckbox, pressTab } from '../../../test/userActions';
 
 const queryVisitRow = () => screen.queryByRole('button', { name: /^3-month visit/ });
 
@@ -25,7 +25,7 @@ it('is absent 8 days before the visit', async () => {
 it('disappears when the check-up is ticked', async () => {
   await renderHealthTab({ now: '2027-01-29T12:00' });
 
-  await pressControl('checkbox', '3-month visit');
+  await pressCheckbox('3-month visit');
   await pressTab('Timeline');
 
   expect(queryVisitRow()).toBeNull();

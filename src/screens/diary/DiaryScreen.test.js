@@ -70,7 +70,12 @@ it('loads 30 more entries at the end of the list', async () => {
 
 it('shows only the entries of the active child', async () => {
   await renderDiary([SMILE_ENTRY, SIBLING_ENTRY]);
+
   expect(screen.queryByText('On skis')).toBeNull();
+});
+
+it('replaces the entries after a child switch', async () => {
+  await renderDiary([SMILE_ENTRY, SIBLING_ENTRY]);
 
   await switchChild('Emil');
 

@@ -7,8 +7,8 @@ import {
   renderEditForm,
   renderNewEntryForm,
   restartIntoDraft,
-  suspendNextCall,
 } from '../../../test/diaryActions';
+import { suspendNextCall } from '../../../test/suspendNextCall';
 import { pressButton, pressTab, switchChild, typeText } from '../../../test/userActions';
 import { listDiaryDrafts } from '../../database/diaryDraftRepository';
 
@@ -181,11 +181,17 @@ describe('while writes fail', () => {
     expect(screen.queryByText(WARNING)).toBeNull();
   });
 
-  it.each(['Finish later', 'Discard'])('stays in the form after "%s"', async (buttonLabel) => {
+  it.each(['Finish later', 'Discard'])('reports that "%s" failed', async (buttonLabel) => {
     await renderFailedDraftWrite();
 
     await leaveForm(buttonLabel);
     expect(screen.getByText('That did not work. Please try again.')).toBeOnTheScreen();
+  });
+
+  it.each(['Finish later', 'Discard'])('keeps the text after "%s" failed', async (buttonLabel) => {
+    await renderFailedDraftWrite();
+
+    await leaveForm(buttonLabel);
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('She rolled over twice');

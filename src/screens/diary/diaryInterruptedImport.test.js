@@ -6,8 +6,8 @@ import {
   listSavedEntries,
   renderNewEntryForm,
   restartIntoDraft,
-  suspendNextCall,
 } from '../../../test/diaryActions';
+import { suspendNextCall } from '../../../test/suspendNextCall';
 import { pressButton, pressTab, switchChild, typeText } from '../../../test/userActions';
 import { listDiaryDrafts } from '../../database/diaryDraftRepository';
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildDiaryEntry } from '../../../test/builders/buildDiaryEntry';
 import {
@@ -7,11 +7,9 @@ import {
   renderEditForm,
   renderNewEntryForm,
 } from '../../../test/diaryActions';
-import { pressButton, pressTab, typeText, waitForIdle } from '../../../test/userActions';
+import { pressButton, pressTab, tapReminder, typeText } from '../../../test/userActions';
 import { listDiaryDrafts } from '../../database/diaryDraftRepository';
 import { upsertSkillObservation } from '../../database/skillObservationRepository';
-import { formatReminderId } from '../../domain/reminderId';
-import { getMilestone } from '../../domain/timeline';
 
 async function openCurrentMilestone() {
   await pressTab('Timeline');
@@ -65,7 +63,7 @@ it.each([
   );
   await openCurrentMilestone();
 
-  for (let tap = 0; tap < tapCount; tap += 1) {
+  for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {
     await pressButton('Show more entries');
   }
 
@@ -74,10 +72,9 @@ it.each([
 
 it('fills in the title, date and milestone of a noticed skill', async () => {
   const app = await renderDiary();
-  const [skill] = getMilestone(2).skills;
   await upsertSkillObservation(app.database, {
     childId: 'nora',
-    skillId: skill.id,
+    skillId: 'social-smile',
     date: '2026-12-20',
   });
   await openCurrentMilestone();
@@ -87,7 +84,7 @@ it('fills in the title, date and milestone of a noticed skill', async () => {
   await pressButton('Save');
 
   expect(await listSavedEntries(app)).toMatchObject([
-    { title: skill.text.en, date: '2026-12-20', milestoneId: 2 },
+    { title: 'Smiles back at you', date: '2026-12-20', milestoneId: 2 },
   ]);
 });
 
@@ -105,16 +102,12 @@ it('keeps an unfinished entry while another is added for the milestone', async (
 });
 
 describe('after a reminder has opened the milestone above a form', () => {
-  async function tapMilestoneReminder({ services }) {
-    const reminderId = formatReminderId({ subject: 'milestone', childId: 'nora', subjectId: 2 });
-    act(() => services.reminderScheduler.simulateTap(reminderId));
-    await waitForIdle();
-  }
+  const REMINDER_ID = 'milestone:nora:2:lead';
 
   it('returns to that form instead of editing its entry twice', async () => {
     const app = await renderEditForm(buildDiaryEntry({ milestoneId: 2 }));
     await typeText('Title', 'Two smiles');
-    await tapMilestoneReminder(app);
+    await tapReminder(app, REMINDER_ID);
     await pressButton(/^A real smile/);
 
     await pressButton('Edit');
@@ -126,7 +119,7 @@ describe('after a reminder has opened the milestone above a form', () => {
   it('keeps a separate draft for each new entry', async () => {
     const app = await renderNewEntryForm();
     await typeText('Title', 'First');
-    await tapMilestoneReminder(app);
+    await tapReminder(app, REMINDER_ID);
     await pressButton('Add diary entry for this milestone');
 
     await typeText('Title', 'Second');

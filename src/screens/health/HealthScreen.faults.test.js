@@ -1,14 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderHealthTab } from '../../../test/renderHealthTab';
-import { advanceTime, pressButton, pressControl, switchChild } from '../../../test/userActions';
+import {
+  advanceTime,
+  pressButton,
+  pressCheckbox,
+  pressControl,
+  pressTab,
+  switchChild,
+} from '../../../test/userActions';
 import { REPEAT_TAP_INTERVAL_MS } from '../../components/health/RepeatTapGuard';
 import { MS_PER_MINUTE } from '../../constants/time';
 
 const DOSE_LABEL = 'Six-in-one, dose 1';
 
 const getDoseCheckbox = () => screen.getByRole('checkbox', { name: DOSE_LABEL });
-const pressDoseCheckbox = (options) => pressControl('checkbox', DOSE_LABEL, options);
+const pressDoseCheckbox = (options) => pressCheckbox(DOSE_LABEL, options);
 
 describe('a failed write', () => {
   it.each([
@@ -96,7 +103,7 @@ it('keeps a tick after a restart', async () => {
   await pressDoseCheckbox();
 
   await restartApp();
-  await pressControl('tab', 'Health');
+  await pressTab('Health');
 
   expect(getDoseCheckbox()).toBeChecked();
 });
@@ -131,7 +138,7 @@ it('dates a tick on the birth date when the clock is set back before it', async 
   const { readRecords, resumeApp } = await renderHealthTab({ now: '2026-10-30T12:00' });
   await resumeApp('2026-10-29T12:00');
 
-  await pressControl('checkbox', 'Home visit');
+  await pressCheckbox('Home visit');
 
   expect(await readRecords()).toMatchObject({ 'visit-home': { doneDate: '2026-10-30' } });
 });

@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildChild } from '../../../test/builders/buildChild';
 import { renderHealthTab } from '../../../test/renderHealthTab';
-import { confirmPicker, pressButton, pressControl } from '../../../test/userActions';
+import { confirmPicker, pressButton, pressCheckbox } from '../../../test/userActions';
 
 const DONE_SIX_WEEK_CHECKUP = { 'visit-6-weeks': { doneDate: '2026-12-11' } };
 
 const getCheckbox = (name) => screen.getByRole('checkbox', { name });
 const queryButton = (name) => screen.queryByRole('button', { name });
-const pressCheckbox = (name) => pressControl('checkbox', name);
 
 describe('the next visit', () => {
   it('shows its computed date as approximate', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderHealthTab } from '../../../test/renderHealthTab';
-import { pressButton, pressControl } from '../../../test/userActions';
+import { pressButton, pressCheckbox } from '../../../test/userActions';
 
 async function openVisit(label, options) {
   const app = await renderHealthTab(options);
@@ -54,7 +54,7 @@ it('marks the check-up and every dose with one action', async () => {
 
 it('books a dose that is still open once the check-up is ticked', async () => {
   await openVisit('3-month visit');
-  await pressControl('checkbox', '3-month visit');
+  await pressCheckbox('3-month visit');
 
   await pressButton('New date for a vaccine');
   await pressButton('Six-in-one, dose 1');

@@ -94,12 +94,20 @@ describe('a new feed', () => {
     expect(await listFeeds()).toHaveLength(1);
   });
 
+  it('reports a failed write', async () => {
+    const { failDatabaseWrites } = await openForm('Add a feed');
+    failDatabaseWrites();
+
+    await pressButton('Save feed');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^This could not be saved/);
+  });
+
   it('keeps its input for a retry after a failed write', async () => {
     const { failDatabaseWrites, listFeeds } = await openForm('Add a feed');
     await typeText('Duration (optional)', '25');
     const restoreWrites = failDatabaseWrites();
     await pressButton('Save feed');
-    expect(screen.getByRole('alert')).toHaveTextContent(/^This could not be saved/);
     restoreWrites();
 
     await pressButton('Save feed');

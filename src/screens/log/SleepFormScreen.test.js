@@ -85,12 +85,20 @@ describe('a new sleep', () => {
     expect(await listSleeps()).toHaveLength(1);
   });
 
+  it('reports a failed write', async () => {
+    const { failDatabaseWrites } = await openForm('Add a sleep');
+    failDatabaseWrites();
+
+    await pressButton('Save sleep');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^This could not be saved/);
+  });
+
   it('keeps its input for a retry after a failed write', async () => {
     const { failDatabaseWrites, listSleeps } = await openForm('Add a sleep');
     await typeText('Note (optional)', 'In the pram');
     const restoreWrites = failDatabaseWrites();
     await pressButton('Save sleep');
-    expect(screen.getByRole('alert')).toHaveTextContent(/^This could not be saved/);
     restoreWrites();
 
     await pressButton('Save sleep');

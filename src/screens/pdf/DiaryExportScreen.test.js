@@ -11,8 +11,8 @@ import {
   advanceTime,
   pickDate,
   pressButton,
-  pressControl,
   pressRadio,
+  pressSwitch,
 } from '../../../test/userActions';
 import { MS_PER_MINUTE } from '../../constants/time';
 
@@ -32,7 +32,7 @@ async function chooseSibling() {
   await pressRadio('Emil');
 }
 
-async function previewTitles() {
+async function listPreviewTitles() {
   await pressButton('Preview');
   return getDocumentText(getPreviewHtml()).match(/Title-\S+/g);
 }
@@ -52,7 +52,7 @@ describe('period', () => {
 
     await pressRadio(/^This year/);
 
-    expect(await previewTitles()).toEqual(['Title-2027-01-05']);
+    expect(await listPreviewTitles()).toEqual(['Title-2027-01-05']);
   });
 
   it('exports both ends of chosen dates, oldest first', async () => {
@@ -60,7 +60,7 @@ describe('period', () => {
 
     await chooseDates('2026-11-01', '2026-11-30');
 
-    expect(await previewTitles()).toEqual(['Title-2026-11-01', 'Title-2026-11-30']);
+    expect(await listPreviewTitles()).toEqual(['Title-2026-11-01', 'Title-2026-11-30']);
   });
 
   it('keeps the chosen dates after a return from the preview', async () => {
@@ -100,7 +100,7 @@ describe('period', () => {
   it('still exports every entry when the clock has been set back', async () => {
     await renderDiaryExport(ENTRIES, { now: '2026-11-15T12:00' });
 
-    expect(await previewTitles()).toHaveLength(5);
+    expect(await listPreviewTitles()).toHaveLength(5);
   });
 });
 
@@ -110,7 +110,7 @@ describe('child', () => {
 
     await chooseSibling();
 
-    expect(await previewTitles()).toEqual(['Title-Emil']);
+    expect(await listPreviewTitles()).toEqual(['Title-Emil']);
   });
 
   it('offers to write an entry for a child who has none', async () => {
@@ -143,14 +143,14 @@ describe('photos', () => {
   it('needs no parts with one photo for each entry', async () => {
     await renderDiaryExport(buildPhotoEntries(9, 9));
 
-    await pressControl('switch', 'One photo for each entry');
+    await pressSwitch('One photo for each entry');
 
     expect(screen.getByText('9 entries · 9 photos')).toBeOnTheScreen();
   });
 
   it('exports the cover photos with one photo for each entry', async () => {
     await renderDiaryExport(buildPhotoEntries(2, 3));
-    await pressControl('switch', 'One photo for each entry');
+    await pressSwitch('One photo for each entry');
 
     await pressButton('Preview');
 

@@ -5,8 +5,8 @@ import { renderApp } from '../../../test/renderApp';
 import {
   pickDate,
   pressButton,
-  pressControl,
   pressRadio,
+  pressSwitch,
   pressTab,
   typeText,
 } from '../../../test/userActions';
@@ -56,7 +56,7 @@ describe('with milestone reminders on', () => {
 
   beforeEach(async () => {
     await pressTab('Settings');
-    await pressControl('switch', 'New milestone');
+    await pressSwitch('New milestone');
   });
 
   it('names the child and the milestone', () => {
@@ -93,7 +93,7 @@ describe('with milestone reminders on', () => {
   });
 
   it('cancels them when turned off', async () => {
-    await pressControl('switch', 'New milestone');
+    await pressSwitch('New milestone');
 
     expect(scheduler.listScheduled()).toEqual([]);
   });

@@ -1,0 +1,7 @@
+import { upsertGrowthEntry } from '../src/database/growthRepository';
+
+export async function seedGrowthEntries(database, entries) {
+  for (const entry of entries) {
+    await upsertGrowthEntry(database, entry);
+  }
+}
