@@ -65,7 +65,7 @@ export function createMemoryReminderScheduler({ isInitiallyGranted = false } = {
 
     listDelivered: () => sortByFireDate(deliveredById.values()),
 
-    /** Unschedules the reminders that are due, and returns those that permission lets through. */
+    /** Unschedules the reminders that are due, and returns them if permission is granted. */
     deliverDue() {
       const dueReminders = sortByFireDate(scheduledById.values()).filter(
         (reminder) => reminder.fireDate <= Date.now(),

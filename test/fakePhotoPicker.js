@@ -1,5 +1,5 @@
 /**
- * `sourceSizesByUri` stands for the picker's cache directory and is shared with the fake photo
+ * `sourceSizesByUri` represents the picker's cache directory and is shared with the fake photo
  * storage. A size is `{ width, height }` in pixels, after orientation.
  */
 export function createFakePhotoPicker(sourceSizesByUri) {

@@ -2,7 +2,7 @@ import { fitWithinSide } from '../src/utils/fitWithinSide';
 
 const ROOT_URI = 'file:///document/photos/';
 
-/** `sourceSizesByUri` stands for the picker's cache directory and is shared with the fake picker. */
+/** `sourceSizesByUri` represents the picker's cache directory and is shared with the fake picker. */
 export function createFakePhotoStorage(sourceSizesByUri) {
   const sizesByPath = new Map();
 

@@ -10,7 +10,7 @@ export function createFakeReminderScheduler() {
   return {
     ...scheduler,
 
-    /** Sets Jest's clock to `date` and returns the reminders that fired on the way. */
+    /** Sets Jest's clock to `date` and returns the reminders that have fired by then. */
     advanceClockTo(date) {
       jest.setSystemTime(date);
       return scheduler.deliverDue();

@@ -3,6 +3,7 @@ import { getAgeDays } from '../../src/domain/age';
 import { calculateValueAtPercentile } from '../../src/domain/growthPercentile';
 import { MAX_REFERENCE_AGE_DAYS } from '../../src/domain/growthReference';
 import { addCalendarDays, countDaysBetween, toCalendarDate } from '../../src/utils/calendarDate';
+import { clampNumber } from '../../src/utils/clampNumber';
 
 const VISIT_AGES_DAYS = [0, 9, 28, 42, 91, 122, 152, 183, 243, 304, 365, 456, 548, 735, 1100, 1461];
 const LATEST_ENTRY_DAYS_AGO = 2;
@@ -15,7 +16,7 @@ const LATE_GROWTH_RATE = 0.0002;
 
 function estimateValue(child, measure, date, percentileOffset) {
   const ageDays = countDaysBetween(child.expectedBirthDate ?? child.birthDate, date);
-  const referenceAgeDays = Math.min(Math.max(ageDays, 0), MAX_REFERENCE_AGE_DAYS);
+  const referenceAgeDays = clampNumber(ageDays, 0, MAX_REFERENCE_AGE_DAYS);
   const referenceValue = calculateValueAtPercentile({
     measure,
     sex: child.sex === 'boy' ? 'boy' : 'girl',

@@ -2,6 +2,7 @@
 import { MEASURE_DEFINITIONS } from '../domain/growthMeasures';
 import { formatNumber } from '../i18n/formatNumber';
 import { i18n } from '../i18n/i18n';
+import { clampNumber } from '../utils/clampNumber';
 import { listAgeTicks } from './growthAgeRanges';
 import { CURVE_PERCENTILES } from './growthCurves';
 
@@ -47,7 +48,7 @@ export function buildDueDateLabel(ageDays, { plot, scaleAge }, fontSize) {
 
 /** Moves the five labels apart, outwards from the median, when an outlier compresses the curves. */
 function spreadLabelPositions([y3, y15, y50, y85, y97], plot, spacing) {
-  const median = Math.max(plot.top + spacing, Math.min(y50, plot.bottom - 2 * spacing));
+  const median = clampNumber(y50, plot.top + spacing, plot.bottom - 2 * spacing);
   const below = Math.max(y15, median + spacing);
   const above = Math.min(y85, median - spacing);
   return [Math.max(y3, below + spacing), below, median, above, Math.min(y97, above - spacing)];

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 
-/** Small print on the gradient, below a card. */
+/** Secondary text on the gradient, below a card. */
 export function Footnote({ text }) {
   return (
     <AppText variant="label" color="textMuted" style={styles.text}>

@@ -6,7 +6,7 @@ import { ErrorState } from './ErrorState';
 
 /**
  * A virtualized list over an infinite `query`. The caller derives `data` from `query.currentData`.
- * Give it the child's id as `key`, so that a child switch resets the scroll position.
+ * Pass the child's id as `key`, so that a child switch resets the scroll position.
  */
 export function PagedList({ query, header, emptyState, ...flatListProps }) {
   const isLoaded = query.currentData !== undefined && !query.isError;

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../constants/theme';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import { AppText } from './AppText';
 import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
@@ -10,9 +10,7 @@ import { IconButton } from './IconButton';
 /** The header of a stack screen. `actions` are raised IconButtons on the right. */
 export function ScreenHeader({ title, actions }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  // A closing screen stays mounted during its transition, where a second tap would close another.
-  const closeScreen = () => navigation.isFocused() && navigation.goBack();
+  const closeScreen = useCloseScreen();
 
   return (
     <HeaderBar>

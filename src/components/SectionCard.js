@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconBadge } from './IconBadge';
 
-/** A card of reading matter under an icon and a heading. */
+/** A card that shows `children` under `icon` and `title`. */
 export function SectionCard({ title, icon, accent, children, ...cardProps }) {
   return (
     <Card {...cardProps}>

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../constants/theme';
 
-/** The base of every control: a role, a thumb-sized target and press feedback. */
+/** The base of every control: a role, a minimum touch target size and press feedback. */
 export function Touchable({ role = 'button', disabled, style, ...pressableProps }) {
   return (
     <Pressable

@@ -30,10 +30,10 @@ export function inferRecentInstant(instant, now) {
 
 /** Keeps the day of `previousInstant`, unless the correction crosses midnight: 00:05 to 23:50. */
 export function inferCorrectedInstant(instant, previousInstant) {
-  const isNearby = (candidate) =>
+  const isWithinCorrectionLimit = (candidate) =>
     Math.abs(candidate - previousInstant) <= MAX_CORRECTION_ACROSS_MIDNIGHT_MS;
   const candidates = [-1, 1].map((dayOffset) => moveToDay(instant, previousInstant, dayOffset));
-  return candidates.find(isNearby) ?? instant;
+  return candidates.find(isWithinCorrectionLimit) ?? instant;
 }
 
 /** Returns `start` on the day of `end`, or on the evening before if that gives a night's sleep. */

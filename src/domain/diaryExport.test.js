@@ -98,7 +98,8 @@ describe('planExportParts', () => {
 
   describe('for any diary', () => {
     const outlines = fc.array(fc.nat(10), { maxLength: 500, size: 'max' }).map(buildOutline);
-    const assertForOutlines = (check) => fc.assert(fc.property(outlines, check), { seed: 80 });
+    const assertForOutlines = (predicate) =>
+      fc.assert(fc.property(outlines, predicate), { seed: 80 });
 
     it('keeps every entry once and in order', () => {
       assertForOutlines((outline) => {

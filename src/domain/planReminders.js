@@ -60,17 +60,17 @@ function planAttendanceReminders(child, attendance, settings) {
 }
 
 /** Items that are booked for the same time share their reminders. */
-function mergeSameAppointment(attendances) {
-  const isFirstAtItsTime = (attendance) =>
+function deduplicateAppointments(attendances) {
+  const isFirstOccurrence = (attendance) =>
     attendance === attendances.find((other) => other.appointmentAt === attendance.appointmentAt);
   return attendances.filter(
-    (attendance) => !attendance.appointmentAt || isFirstAtItsTime(attendance),
+    (attendance) => !attendance.appointmentAt || isFirstOccurrence(attendance),
   );
 }
 
 function planVisitReminders(child, checkupRecords, settings) {
   const childRecords = checkupRecords.filter((record) => record.childId === child.id);
-  const attendances = mergeSameAppointment(
+  const attendances = deduplicateAppointments(
     listPendingAttendances(buildVisits(child, childRecords)),
   );
   return attendances.flatMap((attendance) => planAttendanceReminders(child, attendance, settings));

@@ -32,10 +32,10 @@ export function useDiaryDraft({ form, childId, entryId }) {
     return mutex.runExclusive(() => (isOpenRef.current ? operation() : undefined));
   }
 
-  /** If `mutate(draft)` fails, this rejects and the draft stays open. */
-  function closeDraft(mutate, content) {
+  /** If `triggerMutation(draft)` fails, this rejects and the draft stays open. */
+  function closeDraft(triggerMutation, content) {
     return runWhileOpen(async () => {
-      await mutate(buildDraft(content)).unwrap();
+      await triggerMutation(buildDraft(content)).unwrap();
       isOpenRef.current = false;
     });
   }

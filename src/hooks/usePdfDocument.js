@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { logError } from '../utils/logError';
 
 /**
- * Calls `loadDocument({ signal, onProgress })` on mount and on `reload`, and aborts it on unmount.
- * At most one of `progress`, `pdfDocument` and `hasFailed` is set.
+ * Calls `loadDocument({ signal, onProgress })` on mount and on `reloadDocument`, and aborts it on
+ * unmount. At most one of `progress`, `pdfDocument` and `hasFailed` is set.
  */
 export function usePdfDocument(loadDocument) {
   const [state, setState] = useState({});
@@ -27,10 +27,10 @@ export function usePdfDocument(loadDocument) {
     return () => controller.abort();
   }, [reloadCount]);
 
-  function reload() {
+  function reloadDocument() {
     setState({});
     setReloadCount(reloadCount + 1);
   }
 
-  return { ...state, reload };
+  return { ...state, reloadDocument };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useShowSnackbar } from '../context/SnackbarContext';
 import { useQuickAction } from './useQuickAction';
 
-/** A write takes less time than a double tap, whose second tap would find Stop in place of Start. */
+/** A write takes less time than a double tap, whose second tap would press Stop instead of Start. */
 const REPEATED_TAP_INTERVAL_MS = 1000;
 
 /**

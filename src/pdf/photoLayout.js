@@ -48,14 +48,14 @@ function layOutRow(columns) {
   return { width: getRowWidth(columns, height), height, frames };
 }
 
-/** Cuts the strip of all photos into rows of similar width. Each photo goes where its centre is. */
+/** Partitions `photos` into rows of similar width. The centre of a photo determines its row. */
 function splitIntoRows(photos) {
   const aspectRatios = photos.map(getAspectRatio);
-  const stripWidth = sumNumbers(aspectRatios);
-  const rowCount = Math.max(1, Math.round(stripWidth / TARGET_ROW_ASPECT_RATIO));
+  const totalAspectRatio = sumNumbers(aspectRatios);
+  const rowCount = Math.max(1, Math.round(totalAspectRatio / TARGET_ROW_ASPECT_RATIO));
   const positions = photos.map((photo, index) => {
     const center = sumNumbers(aspectRatios.slice(0, index)) + aspectRatios[index] / 2;
-    return { photo, rowIndex: Math.floor((center / stripWidth) * rowCount) };
+    return { photo, rowIndex: Math.floor((center / totalAspectRatio) * rowCount) };
   });
   const groups = groupAdjacent(positions, ({ rowIndex }) => rowIndex);
   return groups.map(({ items }) => items.map(({ photo }) => photo));

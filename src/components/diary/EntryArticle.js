@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { formatEntryTitle } from '../../i18n/formatEntryTitle';
+import { clampNumber } from '../../utils/clampNumber';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DiaryPhoto } from './DiaryPhoto';
@@ -19,7 +20,7 @@ function getColumnCount(photoCount) {
 }
 
 function getCoverAspectRatio({ width, height }) {
-  return Math.min(MAX_COVER_ASPECT_RATIO, Math.max(MIN_COVER_ASPECT_RATIO, width / height));
+  return clampNumber(width / height, MIN_COVER_ASPECT_RATIO, MAX_COVER_ASPECT_RATIO);
 }
 
 /** A whole entry: the cover, the text, then the other photos. Calls `onOpenPhoto(photoIndex)`. */

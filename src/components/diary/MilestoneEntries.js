@@ -12,7 +12,7 @@ import { ErrorState } from '../ErrorState';
 import { SectionCard } from '../SectionCard';
 import { EntryRow } from './EntryRow';
 
-/** Few enough to keep the guidance below the card within reach. */
+/** Limits the scroll distance to the guidance below the card. */
 const COLLAPSED_ENTRY_COUNT = 3;
 
 /** The diary entries that are linked to a milestone. Renders nothing if there are none. */

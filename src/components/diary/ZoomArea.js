@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { MOTION_DURATION_MS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { clampNumber } from '../../utils/clampNumber';
 
 const MAX_ZOOM_SCALE = 4;
 
@@ -37,7 +38,7 @@ function PinchZoomArea({ width, height, children }) {
     .onStart(({ focalX, focalY }) =>
       focalOffset.setValue({ x: focalX - width / 2, y: focalY - height / 2 }),
     )
-    .onUpdate((event) => scale.setValue(Math.min(MAX_ZOOM_SCALE, Math.max(1, event.scale))))
+    .onUpdate((event) => scale.setValue(clampNumber(event.scale, 1, MAX_ZOOM_SCALE)))
     .onFinalize(resetScale);
   // A pinch needs more movement than a scroll, so the pager would take the touches first. This
   // gesture claims them as soon as the second finger is down.

@@ -35,7 +35,7 @@ function FeedOverview({ totals: { feedCount, durationMin, amountMl } = EMPTY_FEE
   );
 }
 
-/** Give it the child's id as `key`: it reads `data`, which spans midnight but also a child switch. */
+/** Pass `child.id` as `key`: `data` keeps the previous result when a query's arguments change. */
 export function FoodSegment({ child }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -20,7 +20,7 @@ export function FoodTile({ child, statusQuery, actions }) {
   const appearance = { icon, accent: 'food', title: t('log.segments.food') };
 
   function openSheet() {
-    // The second tap of a double tap on Stop lands here.
+    // This handler receives the second tap of a double tap on Stop.
     if (!actions.isRepeatedTap()) {
       setIsSheetOpen(true);
     }

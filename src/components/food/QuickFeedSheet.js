@@ -6,13 +6,13 @@ import { Sheet } from '../overlay/Sheet';
 import { LastFeedText } from './LastFeedText';
 import { QuickFeedButtons } from './QuickFeedButtons';
 
-/** The sheet outlasts a double tap, because the snackbar's Undo appears right under Bottle. */
+/** Longer than a double tap, because the snackbar's Undo appears at the position of Bottle. */
 const CLOSE_DELAY_MS = 300;
 
 /** `actions` come from `useFeedActions`. Every choice closes the sheet. */
 export function QuickFeedSheet({ child, initialStatus, actions, onClose }) {
   const { t } = useTranslation();
-  // The suggested side must not flip while the sheet closes.
+  // The suggested side must not change while the sheet closes.
   const [status] = useState(initialStatus);
 
   function closeAfterDelay() {

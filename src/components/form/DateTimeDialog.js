@@ -58,7 +58,7 @@ function PickerSheet({ title, initialValue, pickerProps, onConfirm, onClose }) {
 
 /** The native picker, open while mounted. `mode` is 'date' or 'time'; all values are Date objects. */
 export function DateTimeDialog({ title, initialValue, onChange, onClose, ...pickerProps }) {
-  const Presenter = Platform.OS === 'android' ? SystemDialog : PickerSheet;
+  const PlatformDialog = Platform.OS === 'android' ? SystemDialog : PickerSheet;
 
   function confirmValue(value) {
     onClose();
@@ -66,7 +66,7 @@ export function DateTimeDialog({ title, initialValue, onChange, onClose, ...pick
   }
 
   return (
-    <Presenter
+    <PlatformDialog
       title={title}
       initialValue={initialValue}
       pickerProps={pickerProps}

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useShowSnackbar } from '../../context/SnackbarContext';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
@@ -32,7 +32,7 @@ export function FormScreen({
   children,
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showSnackbar = useShowSnackbar();
   // The button can still be tapped during the closing transition.
   const isSavedRef = useRef(false);
@@ -45,8 +45,8 @@ export function FormScreen({
     }
     if (onSaved) {
       onSaved(result);
-    } else if (navigation.isFocused() && navigation.canGoBack()) {
-      navigation.goBack();
+    } else {
+      closeScreen();
     }
   }
 

@@ -5,7 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { formatDateAs } from '../../i18n/formatDate';
 import { AppText } from '../AppText';
 
-/** A decorative calendar leaf. The text beside it gives the date to screen readers. */
+/** The day and month of `date`, as decoration. The text beside it gives the date to screen readers. */
 export function DateTile({ date, accent }) {
   const { colors } = useTheme();
 

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MAX_FONT_SCALE, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { joinWithComma } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -25,7 +26,7 @@ export function HomeTile({
   actionLabel,
   onPress,
 }) {
-  const flexBasis = MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
 
   return (
     <Card

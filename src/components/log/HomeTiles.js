@@ -9,7 +9,7 @@ import { SwitchSideButton } from '../food/SwitchSideButton';
 import { GrowthTile } from '../growth/GrowthTile';
 import { SleepTile } from '../sleep/SleepTile';
 
-/** Give it the child's id as `key`, so that a tap for one twin does not guard those for the other. */
+/** Pass `child.id` as `key`, so that a child switch resets the repeated-tap guards. */
 export function HomeTiles({ child }) {
   const surfaceStyle = useSurfaceStyle();
   const feedStatusQuery = useGetFeedStatusQuery(child.id);

@@ -16,7 +16,7 @@ export function LogList({
 }) {
   const queries = [pagesQuery, ...headerQueries];
   const isError = queries.some((query) => query.isError);
-  // Waiting for the header as well keeps the rows from jumping down when it appears.
+  // Waiting for `headerQueries` as well prevents a layout shift when the header appears.
   const isReady = !isError && queries.every((query) => query.data !== undefined);
   const combinedQuery = {
     ...pagesQuery,

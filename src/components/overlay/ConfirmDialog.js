@@ -28,10 +28,10 @@ export function ConfirmDialog({
     await action();
     onClose();
   });
-  const cancel = () => !isPending && onClose();
+  const cancelDialog = () => !isPending && onClose();
 
   return (
-    <Dialog label={title} onClose={cancel}>
+    <Dialog label={title} onClose={cancelDialog}>
       <View style={styles.content}>
         <View style={styles.icon}>
           <IconBadge icon={icon} accent="error" size={56} />
@@ -53,7 +53,7 @@ export function ConfirmDialog({
           isBusy={isPending}
           onPress={() => runAction(onConfirm)}
         />
-        <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={cancel} />
+        <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={cancelDialog} />
       </View>
     </Dialog>
   );

@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Overlay } from './Overlay';
 
-/** A bottom sheet, within reach of the thumb. */
+/** A bottom sheet with `title` and a close button above `children`. */
 export function Sheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { MAX_FONT_SCALE, RADIUS } from '../../constants/theme';
+import { RADIUS } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { addPreviewStyles } from '../../pdf/renderDocument';
 import { Card } from '../Card';
 
@@ -13,7 +14,7 @@ export function DocumentView({ html }) {
   const { t } = useTranslation();
   const { HtmlPreview } = useServices();
   const { colorScheme } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const previewHtml = useMemo(
     () => addPreviewStyles(html, { colorScheme, fontScale }),
     [colorScheme, fontScale, html],

@@ -16,13 +16,13 @@ import { ShareControls } from './ShareControls';
  */
 export function PdfPreview({ loadDocument }) {
   const { t } = useTranslation();
-  const { progress, pdfDocument, hasFailed, reload } = usePdfDocument(loadDocument);
+  const { progress, pdfDocument, hasFailed, reloadDocument } = usePdfDocument(loadDocument);
 
   if (!pdfDocument) {
     return (
       <ScrollArea>
         {progress && <PhotoProgress {...progress} />}
-        {hasFailed && <ErrorState title={t('pdfPreview.loadFailed')} onRetry={reload} />}
+        {hasFailed && <ErrorState title={t('pdfPreview.loadFailed')} onRetry={reloadDocument} />}
       </ScrollArea>
     );
   }
@@ -36,7 +36,7 @@ export function PdfPreview({ loadDocument }) {
             accent="food"
             message={t('pdfPreview.missingPhotos', { count: pdfDocument.missingPhotoCount })}
             actionLabel={t('common.retry')}
-            onAction={reload}
+            onAction={reloadDocument}
           />
         </ScrollView>
       )}

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -12,7 +12,7 @@ import { BookIllustration } from './BookIllustration';
 /** Cancel closes the screen, which stops the work. */
 export function PhotoProgress({ photoNumber, photoCount }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
 
   return (
     <Card style={styles.card}>
@@ -26,11 +26,7 @@ export function PhotoProgress({ photoNumber, photoCount }) {
         progress={photoNumber / photoCount}
         label={t('pdfPreview.photoProgress', { photoNumber, photoCount })}
       />
-      <Button
-        variant="tonal"
-        label={t('common.cancel')}
-        onPress={() => navigation.isFocused() && navigation.goBack()}
-      />
+      <Button variant="tonal" label={t('common.cancel')} onPress={closeScreen} />
     </Card>
   );
 }

@@ -13,8 +13,8 @@ import { Stone } from '../illustrations/Stone';
 const DURATION_MS = 2400;
 const LOGO_SIZE = 160;
 
-/** The share of the animation after which the top stone has landed and the dots start. */
-const LANDING_PROGRESS = 0.55;
+/** The progress at which the top stone's animation ends and that of the dots starts. */
+const MIDDLE_KEYFRAME_PROGRESS = 0.55;
 
 const DOTS = [
   { cx: 58, cy: 74, r: 5, fill: SWATCHES.pink },
@@ -25,12 +25,12 @@ const DOTS = [
   { cx: 272, cy: 46, r: 3, fill: SWATCHES.green },
 ];
 
-/** The top stone settles on the logo, then a few dots drift outwards. */
+/** Translates the top stone onto the logo, then fades in and scales up the dots. */
 export function CelebrationScene() {
   const { colors } = useTheme();
   const progress = useEntranceAnimation(DURATION_MS);
   const interpolateKeyframes = (outputRange) =>
-    progress.interpolate({ inputRange: [0, LANDING_PROGRESS, 1], outputRange });
+    progress.interpolate({ inputRange: [0, MIDDLE_KEYFRAME_PROGRESS, 1], outputRange });
 
   const dotsStyle = {
     opacity: interpolateKeyframes([0, 0, 1]),

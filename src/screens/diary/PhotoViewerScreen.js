@@ -10,7 +10,7 @@ import { ThemeContext, useTheme } from '../../context/ThemeContext';
 import { formatEntryTitle } from '../../i18n/formatEntryTitle';
 import { useGetDiaryEntryQuery } from '../../store/diaryEndpoints';
 
-/** Always dark, so that nothing competes with the photo. */
+/** Uses the dark colours regardless of the theme setting. */
 export function PhotoViewerScreen({ route }) {
   const { t } = useTranslation();
   const { entryId, photoIndex } = route.params;

@@ -185,6 +185,7 @@ describe('while writes fail', () => {
     await renderFailedDraftWrite();
 
     await leaveForm(buttonLabel);
+
     expect(screen.getByText('That did not work. Please try again.')).toBeOnTheScreen();
   });
 

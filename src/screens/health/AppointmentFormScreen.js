@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { useShowSnackbar } from '../../context/SnackbarContext';
 import { createAppointmentSchema, getInitialAppointment } from '../../domain/checkupSchemas';
 import { findDoseBookedTooLate } from '../../domain/vaccination';
 import { useSaveCheckupChanges } from '../../hooks/useCheckupActions';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useQuickAction } from '../../hooks/useQuickAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
@@ -33,7 +33,7 @@ export function AppointmentFormScreen({ route }) {
 
 function AppointmentForm({ child, visit, item }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showSnackbar = useShowSnackbar();
   const saveChanges = useSaveCheckupChanges(child);
   const [isRemoved, setIsRemoved] = useState(false);
@@ -51,12 +51,12 @@ function AppointmentForm({ child, visit, item }) {
     setIsRemoved(true);
   });
 
-  // Closes after the render in which `hasChanges` became false, so the discard dialog stays shut.
+  // Closes after the render in which `hasChanges` became false, so no discard dialog opens.
   useEffect(() => {
-    if (isRemoved && navigation.isFocused()) {
-      navigation.goBack();
+    if (isRemoved) {
+      closeScreen();
     }
-  }, [isRemoved, navigation]);
+  }, [closeScreen, isRemoved]);
 
   return (
     <FormScreen
