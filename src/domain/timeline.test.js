@@ -1,5 +1,3 @@
-import * as fc from 'fast-check';
-
 import { buildChild } from '../../test/builders/buildChild';
 import { addCalendarDays } from '../utils/calendarDate';
 import { buildTimeline, getMilestone, getMilestoneWindow, getWeeklyTip } from './timeline';
@@ -78,26 +76,21 @@ describe('with a due date ten weeks after birth', () => {
   });
 });
 
-describe('with any valid due date', () => {
-  function assertForAnyDueDate(assertion) {
-    const property = fc.property(fc.integer({ min: 22, max: 126 }), (daysEarly) => {
-      const child = { ...TERM_CHILD, expectedBirthDate: addCalendarDays(BIRTH_DATE, daysEarly) };
-      assertion(Array.from({ length: 260 * 7 }, (_, ageDays) => listCurrentIds(child, ageDays)));
-    });
-    fc.assert(property, { seed: 1, numRuns: 6, examples: [[22], [126]] });
-  }
+describe.each([22, 43, 64, 85, 106, 126])('with a due date %i days after birth', (daysEarly) => {
+  const child = { ...TERM_CHILD, expectedBirthDate: addCalendarDays(BIRTH_DATE, daysEarly) };
+  let idsByDay;
+
+  beforeAll(() => {
+    idsByDay = Array.from({ length: 260 * 7 }, (_, ageDays) => listCurrentIds(child, ageDays));
+  });
 
   it('exactly one milestone is current on each day before week 260', () => {
-    assertForAnyDueDate((idsByDay) =>
-      expect(idsByDay.filter((ids) => ids.length !== 1)).toEqual([]),
-    );
+    expect(idsByDay.filter((ids) => ids.length !== 1)).toEqual([]);
   });
 
   it('the current milestone never steps back', () => {
-    assertForAnyDueDate((idsByDay) => {
-      const sequence = idsByDay.flat().filter((id, index, ids) => id !== ids[index - 1]);
+    const sequence = idsByDay.flat().filter((id, index, ids) => id !== ids[index - 1]);
 
-      expect(sequence).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14]);
-    });
+    expect(sequence).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14]);
   });
 });
