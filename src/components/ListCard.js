@@ -6,9 +6,9 @@ import { SPACING } from '../constants/theme';
 import { Card } from './Card';
 
 /** A card of rows with a divider between each pair. */
-export function ListCard({ children, style, ...cardProps }) {
+export function ListCard({ children, ...cardProps }) {
   return (
-    <Card style={[styles.card, style]} {...cardProps}>
+    <Card style={styles.card} {...cardProps}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider bold />}

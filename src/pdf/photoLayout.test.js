@@ -46,8 +46,8 @@ describe('for any photos', () => {
   const sides = fc.integer({ min: 1, max: 2048 });
   const photoLists = fc.array(fc.record({ width: sides, height: sides }), { maxLength: 10 });
 
-  function assertForPhotos(check) {
-    fc.assert(fc.property(photoLists, check), { seed: 10, numRuns: 2000 });
+  function assertForPhotos(predicate) {
+    fc.assert(fc.property(photoLists, predicate), { seed: 10, numRuns: 2000 });
   }
 
   function assertForFrames(isValid) {

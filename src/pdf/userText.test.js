@@ -45,9 +45,9 @@ function listTags(html) {
   return html.match(/<[^>]*>/g);
 }
 
-function assertForTexts(check) {
+function assertForTexts(predicate) {
   const examples = [['𠮷'.repeat(40)]];
-  fc.assert(fc.property(singleLineTexts, check), { seed: 4, numRuns: 300, examples });
+  fc.assert(fc.property(singleLineTexts, predicate), { seed: 4, numRuns: 300, examples });
 }
 
 describe.each([

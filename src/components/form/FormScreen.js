@@ -19,7 +19,6 @@ import { DiscardGuard } from './DiscardGuard';
 export function FormScreen({
   form,
   title,
-  headerActions,
   submitLabel,
   submitButtonProps,
   savedMessage,
@@ -65,10 +64,7 @@ export function FormScreen({
 
   return (
     <FormProvider {...form}>
-      <Screen
-        header={title && <ScreenHeader title={title} actions={headerActions} />}
-        footer={footer}
-      >
+      <Screen header={title && <ScreenHeader title={title} />} footer={footer}>
         {children}
       </Screen>
       <DiscardGuard
