@@ -119,7 +119,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['**/*.test.js', 'test/**'],
+    files: ['**/*.test.js', 'test/**', 'benchmark/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node, setTimeZone: 'readonly' } },
   },
 ]);

@@ -1,77 +1,65 @@
-import { useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { useCallback, useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { MOTION_DURATION_MS } from '../constants/theme';
 import {
   HideSnackbarContext,
   ShowSnackbarContext,
   SnackbarHeightContext,
 } from '../context/SnackbarContext';
-import { useGuardedAction } from '../hooks/useGuardedAction';
-import { AppText } from './AppText';
+import { useTheme } from '../context/ThemeContext';
+import { Snackbar } from './Snackbar';
 
 const MESSAGE_DURATION_MS = 4000;
 const UNDO_DURATION_MS = 8000;
 
 /** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 66;
+const BOTTOM_OFFSET = 74;
 
 export function SnackbarProvider({ children }) {
-  const { t } = useTranslation();
-  const [snackbar, setSnackbar] = useState(null);
+  const { isMotionReduced } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [messageCount, setMessageCount] = useState(0);
   const [height, setHeight] = useState(0);
-  const messageCountRef = useRef(0);
 
   const showSnackbar = useCallback((message, { onUndo } = {}) => {
-    messageCountRef.current += 1;
-    setSnackbar({ key: messageCountRef.current, message, onUndo });
+    setMessageCount((count) => count + 1);
+    Toast.show({
+      type: 'snackbar',
+      props: { message, onUndo },
+      visibilityTime: onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS,
+    });
     // Android announces the snackbar's live region by itself.
     if (Platform.OS === 'ios') {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, []);
 
-  const hideSnackbar = useCallback(() => setSnackbar(null), []);
-
-  const undo = useGuardedAction(() => snackbar.onUndo(), {
-    onError: () => showSnackbar(t('errors.actionFailed')),
-  });
+  // The key mounts each message anew, so that it is measured and announced even if it repeats.
+  const renderSnackbar = ({ isVisible, props, hide }) =>
+    isVisible && (
+      <Snackbar
+        key={messageCount}
+        {...props}
+        onHide={hide}
+        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      />
+    );
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      <HideSnackbarContext value={hideSnackbar}>
-        <SnackbarHeightContext value={snackbar ? height : 0}>{children}</SnackbarHeightContext>
+      <HideSnackbarContext value={Toast.hide}>
+        <SnackbarHeightContext value={height}>{children}</SnackbarHeightContext>
       </HideSnackbarContext>
-      {snackbar && (
-        <Snackbar
-          key={snackbar.key}
-          visible
-          duration={snackbar.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS}
-          action={
-            snackbar.onUndo && {
-              label: t('common.undo'),
-              onPress: undo.runAction,
-              contentStyle: styles.action,
-            }
-          }
-          onDismiss={hideSnackbar}
-          onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-          wrapperStyle={styles.wrapper}
-          style={styles.snackbar}
-        >
-          <AppText variant="label" color="onSnackbar">
-            {snackbar.message}
-          </AppText>
-        </Snackbar>
-      )}
+      <Toast
+        config={{ snackbar: renderSnackbar }}
+        position="bottom"
+        bottomOffset={BOTTOM_OFFSET + insets.bottom}
+        animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : MOTION_DURATION_MS }}
+        onHide={() => setHeight(0)}
+      />
     </ShowSnackbarContext>
   );
 }
-
-const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET },
-  snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.button },
-  action: { minHeight: MIN_TOUCH_SIZE },
-});

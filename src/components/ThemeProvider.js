@@ -33,9 +33,6 @@ function createPaperTheme({ colors, colorScheme, isMotionReduced }) {
       outline: colors.outline,
       outlineVariant: colors.divider,
       backdrop: colors.scrim,
-      inverseSurface: colors.snackbar,
-      inverseOnSurface: colors.onSnackbar,
-      inversePrimary: colors.snackbarAction,
     },
   };
 }

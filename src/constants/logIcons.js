@@ -1,4 +1,4 @@
-/** MaterialCommunityIcons names for sleep and for each feed type. */
+/** Icon names for sleep and for each feed type. */
 export const LOG_ICONS = {
   sleep: 'weather-night',
   daytimeSleep: 'white-balance-sunny',

@@ -1,10 +1,10 @@
 import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { loadAsync } from 'expo-font';
 import { useCallback, useEffect, useState } from 'react';
 
+import { IconSet } from '../constants/IconSet';
 import { FONTS } from '../constants/theme';
 import { applyLocale } from '../i18n/applyLocale';
 import { loadStore } from '../store/loadStore';
@@ -15,7 +15,7 @@ const FONT_SOURCES = {
   [FONTS.regular]: Nunito_400Regular,
   [FONTS.semiBold]: Nunito_600SemiBold,
   [FONTS.extraBold]: Nunito_800ExtraBold,
-  ...MaterialCommunityIcons.font,
+  ...IconSet.font,
 };
 
 async function startApp(services) {

@@ -1,8 +1,9 @@
+import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
 import { MOTION_DURATION_MS, SPACING } from '../../constants/theme';
 import { RegisterOverlayContext } from '../../context/OverlayContext';
@@ -17,6 +18,7 @@ function OverlayPanel({ label, onClose, layoutStyle, panelStyle, children }) {
   const { colors } = useTheme();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const registerOverlay = useContext(RegisterOverlayContext);
+  const overlayId = useId();
   const progress = useEntranceAnimation(MOTION_DURATION_MS);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SPACING.xl, 0] });
 
@@ -25,7 +27,8 @@ function OverlayPanel({ label, onClose, layoutStyle, panelStyle, children }) {
 
   return (
     <Portal>
-      <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
+      {/* The host renders all open overlays as one array. */}
+      <Animated.View key={overlayId} style={[StyleSheet.absoluteFill, { opacity: progress }]}>
         <Modal
           visible
           onDismiss={onClose}

@@ -1,6 +1,6 @@
+import { PortalProvider } from '@gorhom/portal';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { RegisterOverlayContext } from '../../context/OverlayContext';
 
@@ -15,11 +15,11 @@ export function OverlayHost({ children }) {
 
   return (
     <RegisterOverlayContext value={registerOverlay}>
-      <Portal.Host>
+      <PortalProvider>
         <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
           {children}
         </View>
-      </Portal.Host>
+      </PortalProvider>
     </RegisterOverlayContext>
   );
 }
