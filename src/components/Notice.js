@@ -4,6 +4,7 @@ import { RADIUS, SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { TextLink } from './TextLink';
 
 /** A tinted explanation or warning that blocks nothing, with an optional action. */
@@ -17,7 +18,10 @@ export function Notice({
   const { colors } = useTheme();
 
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${accent}Tint`] }]}>
+    <LiveRegion
+      message={message}
+      style={[styles.notice, { backgroundColor: colors[`${accent}Tint`] }]}
+    >
       <Icon name={icon} color={accent} size={20} />
       <View style={styles.content}>
         <AppText variant="label">{message}</AppText>
@@ -25,7 +29,7 @@ export function Notice({
           <TextLink label={actionLabel} hasChevron onPress={onAction} style={styles.action} />
         )}
       </View>
-    </View>
+    </LiveRegion>
   );
 }
 

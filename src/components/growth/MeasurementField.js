@@ -11,6 +11,7 @@ import { formatMeasurement } from '../../i18n/formatGrowth';
 import { AppText } from '../AppText';
 import { FormField } from '../form/FormField';
 import { TextBox } from '../form/TextBox';
+import { LiveRegion } from '../LiveRegion';
 import { Notice } from '../Notice';
 import { OUTLIER_ACCENT } from './OutlierTag';
 
@@ -26,6 +27,7 @@ export function MeasurementField({ child, measure }) {
   const isTyping = text !== debouncedText && text !== textAtBlur;
   const { value, isConverted } = parseMeasurement(measure, text);
   const measurement = value === null ? null : assessMeasurement(child, { measure, date, value });
+  const conversionText = isConverted && `= ${formatMeasurement(measurement)}`;
   const termId = getMeasureTermId(measure, child, date);
   const label = t(`growth.form.labels.${termId}`);
 
@@ -43,13 +45,13 @@ export function MeasurementField({ child, measure }) {
               onChangeText={onChange}
               onBlur={() => setTextAtBlur(text)}
             />
-            <View aria-live="polite" style={styles.conversion}>
-              {isConverted && (
+            <LiveRegion message={conversionText} style={styles.conversion}>
+              {conversionText && (
                 <AppText variant="labelStrong" color="growth">
-                  {`= ${formatMeasurement(measurement)}`}
+                  {conversionText}
                 </AppText>
               )}
-            </View>
+            </LiveRegion>
           </View>
         )}
       </FormField>

@@ -9,8 +9,10 @@ import {
   formatMeasurementAges,
   formatPercentileLabel,
 } from '../../i18n/formatGrowth';
+import { joinWithComma } from '../../utils/text';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { LiveRegion } from '../LiveRegion';
 import { Tag } from '../Tag';
 import { OUTLIER_ACCENT } from './OutlierTag';
 
@@ -18,14 +20,20 @@ import { OUTLIER_ACCENT } from './OutlierTag';
 export function SelectedMeasurement({ child, measurement, measurements, onSelect }) {
   const { t } = useTranslation();
   const today = useToday();
+  const valueText = formatMeasurement(measurement);
+  const dateText = formatDate(measurement.date, today);
   const percentileLabel = formatPercentileLabel(measurement.percentile);
   const index = measurements.indexOf(measurement);
 
   return (
-    <View role="group" aria-label={t('growth.chart.selected')} aria-live="polite">
+    <LiveRegion
+      role="group"
+      aria-label={t('growth.chart.selected')}
+      message={joinWithComma([valueText, percentileLabel, dateText])}
+    >
       <View style={styles.valueRow}>
         <AppText role="heading" variant="display">
-          {formatMeasurement(measurement)}
+          {valueText}
         </AppText>
         {percentileLabel && (
           <Tag label={percentileLabel} accent={measurement.isOutlier ? OUTLIER_ACCENT : 'growth'} />
@@ -33,7 +41,7 @@ export function SelectedMeasurement({ child, measurement, measurements, onSelect
       </View>
       <View style={styles.detailRow}>
         <View style={styles.details}>
-          <AppText variant="labelStrong">{formatDate(measurement.date, today)}</AppText>
+          <AppText variant="labelStrong">{dateText}</AppText>
           <AppText variant="label" color="textMuted">
             {formatMeasurementAges(child, measurement.date)}
           </AppText>
@@ -57,7 +65,7 @@ export function SelectedMeasurement({ child, measurement, measurements, onSelect
           </View>
         )}
       </View>
-    </View>
+    </LiveRegion>
   );
 }
 

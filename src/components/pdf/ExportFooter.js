@@ -4,6 +4,7 @@ import { sumNumbers } from '../../utils/sumNumbers';
 import { joinWithDot } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { LiveRegion } from '../LiveRegion';
 
 /** States what the export will contain, above the button that opens the preview. */
 export function ExportFooter({ parts, onPreview }) {
@@ -15,12 +16,15 @@ export function ExportFooter({ parts, onPreview }) {
     photoCount > 0 && t('diary.photoCount', { count: photoCount }),
     parts.length > 1 && t('diaryExport.partCount', { partCount: parts.length }),
   ]);
+  const message = entryCount === 0 ? t('diaryExport.emptyRange') : summary;
 
   return (
     <>
-      <AppText aria-live="polite" variant="labelStrong" align="center">
-        {entryCount === 0 ? t('diaryExport.emptyRange') : summary}
-      </AppText>
+      <LiveRegion message={message}>
+        <AppText variant="labelStrong" align="center">
+          {message}
+        </AppText>
+      </LiveRegion>
       <Button
         icon="book-open-page-variant-outline"
         label={t('diaryExport.preview')}

@@ -4,6 +4,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
+import { LiveRegion } from '../LiveRegion';
 
 /** Steps an integer `value` from 0 to `maxValue`. `subject` tells screen readers what it sets. */
 export function StepperRow({ title, subject = title, value, maxValue, valueLabel, onChange }) {
@@ -32,9 +33,9 @@ export function StepperRow({ title, subject = title, value, maxValue, valueLabel
 
   return (
     <ListRow title={title} titleVariant="label" titleColor="textMuted" control={buttons}>
-      <AppText variant="bodyStrong" aria-live="polite">
-        {valueLabel}
-      </AppText>
+      <LiveRegion message={valueLabel}>
+        <AppText variant="bodyStrong">{valueLabel}</AppText>
+      </LiveRegion>
     </ListRow>
   );
 }

@@ -14,6 +14,7 @@ import { formatDuration } from '../../i18n/formatDuration';
 import { useGetSleepLogsInRangeQuery } from '../../store/sleepEndpoints';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { LiveRegion } from '../LiveRegion';
 import { Notice } from '../Notice';
 import { SleepChart } from './SleepChart';
 
@@ -24,6 +25,7 @@ export function SleepWeekPager({ child }) {
   const now = useNow(MS_PER_MINUTE);
   const [weekOffset, setWeekOffset] = useState(0);
   const { startDate, endDate } = getWeekRange(today, weekOffset);
+  const rangeText = formatDateRange(startDate, endDate, today);
   const query = useGetSleepLogsInRangeQuery({ childId: child.id, startDate, endDate });
   const sleepLogs = query.currentData ?? [];
   const { minutesByDay, averageMinutes } = summarizeSleep(sleepLogs, { startDate, endDate, now });
@@ -60,14 +62,14 @@ export function SleepWeekPager({ child }) {
           disabled={startDate <= child.birthDate}
           onPress={() => setWeekOffset(weekOffset + 1)}
         />
-        <View accessible aria-live="polite" style={styles.week}>
+        <LiveRegion accessible message={rangeText} style={styles.week}>
           <AppText variant="labelStrong" align="center">
-            {formatDateRange(startDate, endDate, today)}
+            {rangeText}
           </AppText>
           <AppText variant="caption" color="textMuted" align="center">
             {getCaption()}
           </AppText>
-        </View>
+        </LiveRegion>
         <IconButton
           icon="chevron-right"
           color="sleep"
