@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { useShowSnackbar } from '../context/SnackbarContext';
@@ -7,6 +7,7 @@ import { useTheme } from '../context/ThemeContext';
 import { useGuardedAction } from '../hooks/useGuardedAction';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { LiveRegion } from './LiveRegion';
 
 /** Has an Undo button if `onUndo` is given. SnackbarProvider positions it and times it out. */
 export function Snackbar({ message, onUndo, onHide, onLayout }) {
@@ -21,8 +22,8 @@ export function Snackbar({ message, onUndo, onHide, onLayout }) {
   }
 
   return (
-    <View
-      aria-live="polite"
+    <LiveRegion
+      message={message}
       onLayout={onLayout}
       style={[styles.snackbar, { backgroundColor: colors.snackbar }]}
     >
@@ -34,10 +35,12 @@ export function Snackbar({ message, onUndo, onHide, onLayout }) {
           variant="text"
           accent="snackbarAction"
           label={t('common.undo')}
+          // Toast's container claims any touch that moves 2 points, as a thumb's tap often does.
+          cancelable={false}
           onPress={undoChange}
         />
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -56,6 +56,8 @@ export function SnackbarProvider({ children }) {
       <Toast
         config={{ snackbar: renderSnackbar }}
         position="bottom"
+        // A swipe that Undo rejects would never end, and Toast does not time out during a swipe.
+        swipeable={false}
         bottomOffset={BOTTOM_OFFSET + insets.bottom}
         animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : MOTION_DURATION_MS }}
         onHide={() => setHeight(0)}
