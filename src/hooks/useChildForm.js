@@ -1,4 +1,4 @@
-import { DEFAULT_SWATCH_NAME, SWATCHES } from '../constants/theme';
+import { DEFAULT_SWATCH_NAME } from '../constants/theme';
 import { createChildSchema } from '../domain/childSchema';
 import { useSaveChildMutation } from '../store/childEndpoints';
 import { toCalendarDate } from '../utils/calendarDate';
@@ -12,13 +12,16 @@ const NEW_CHILD = {
   sex: 'unstated',
 };
 
+/** Those that differ most from the default blue come first. */
+const SUGGESTED_COLORS = ['green', 'yellow', 'pink', 'purple', 'blue'];
+
 /** Siblings can share an initial, and then only the colour tells their avatars apart. */
 function suggestColor(siblings) {
   if (siblings.length === 0) {
     return null;
   }
   const usedColors = siblings.map((sibling) => sibling.color ?? DEFAULT_SWATCH_NAME);
-  return Object.keys(SWATCHES).findLast((color) => !usedColors.includes(color)) ?? null;
+  return SUGGESTED_COLORS.find((color) => !usedColors.includes(color)) ?? null;
 }
 
 /** Edits `child`, or a new child without it. `submitChild(values)` resolves to the child's id. */

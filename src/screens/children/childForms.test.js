@@ -31,7 +31,7 @@ describe('adding a second child', () => {
     await pressButton('Born early? Add the due date');
     await pickDate('Due date', '2027-01-20');
     await pressRadio('Boy');
-    await pressRadio('Green');
+    await pressRadio('Yellow');
 
     await pressButton('Add child');
 
@@ -40,12 +40,12 @@ describe('adding a second child', () => {
       birthDate: '2026-12-01',
       expectedBirthDate: '2027-01-20',
       sex: 'boy',
-      color: 'green',
+      color: 'yellow',
     });
   });
 
   it('suggests a colour that the first child does not have', () => {
-    expect(screen.getByRole('radio', { name: 'Purple' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Green' })).toBeChecked();
   });
 
   it('leads to the timeline of the new child', async () => {
