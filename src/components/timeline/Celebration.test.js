@@ -22,6 +22,18 @@ it('names the age when the app is resumed across daylight saving time', async ()
   expect(screen.getByText('6 weeks old')).toBeOnTheScreen();
 });
 
+it.each([
+  ['2026-09-20', 0],
+  ['2026-09-21', 1],
+])('on %s, a child who was due on 10 August gets %i celebration', async (date, expectedCount) => {
+  const child = buildChild({ birthDate: '2026-06-01', expectedBirthDate: '2026-08-10' });
+  const { resumeApp } = await renderApp({ now: '2026-06-20T12:00', children: [child] });
+
+  await resumeApp(`${date}T08:00`);
+
+  expect(screen.queryAllByRole('button', { name: 'Read about it' })).toHaveLength(expectedCount);
+});
+
 it('opens the milestone from "Read about it"', async () => {
   const { resumeApp } = await renderTwins();
   await resumeApp(WEEK_6);

@@ -159,6 +159,18 @@ describe('deleting one of two children', () => {
     expect(screen.getByText('Emil is')).toBeOnTheScreen();
   });
 
+  it('closes the edit form below without asking about its changes', async () => {
+    await pressTab('Settings');
+    await pressButton(/^Nora, Born/);
+    await typeText('Name', 'Nora Marie');
+    await pressButton('Delete Nora');
+    await typeText('Type “Nora” to confirm', 'Nora');
+
+    await pressButton('Delete for good');
+
+    expect(screen.getByText('Emil is')).toBeOnTheScreen();
+  });
+
   it('is refused when another name is typed', async () => {
     await openChildDeletion('Nora', 'Emil');
 

@@ -98,10 +98,13 @@ describe('with milestone reminders on', () => {
     expect(scheduler.listScheduled()).toEqual([]);
   });
 
-  it('restores lost reminders on start', async () => {
+  it.each([
+    ['start', () => app.restartApp()],
+    ['a return to the foreground', () => app.resumeApp()],
+  ])('restores lost reminders on %s', async (description, activateApp) => {
     await scheduler.cancelAll();
 
-    await app.restartApp();
+    await activateApp();
 
     expect(scheduler.listScheduled()).toHaveLength(12);
   });
