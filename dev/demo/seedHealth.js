@@ -10,7 +10,7 @@ async function completePastVisits(database, child, today) {
   const saveChanges = (changes) => updateCheckupRecords(database, { childId: child.id, changes });
   const pastVisits = buildVisits(child, []).filter(({ date }) => date < today);
 
-  await saveChanges(pastVisits.flatMap((visit) => buildVisitDoneChanges(child, visit, today)));
+  await saveChanges(pastVisits.flatMap((visit) => buildVisitDoneChanges(visit, visit.date)));
   if (pastVisits.length > 0) {
     await saveChanges([{ checkupId: pastVisits.at(-1).id, note: LATEST_VISIT_NOTE }]);
   }

@@ -11,11 +11,10 @@ export function getRecordDate(child, item, today) {
   return getEarliestDate([item.date, maxDate]);
 }
 
-/** A leftover dose without an appointment may have been given at its visit or on any day since. */
+/** Without an appointment, an item whose date has passed can have been done on any day. */
 export function isDoneDateAmbiguous(visit, item, today) {
-  return (
-    item.kind === 'vaccine' && !isOpen(visit) && item.appointmentAt === null && item.date < today
-  );
+  const isBooked = item.appointmentAt !== null || (isOpen(visit) && visit.appointmentAt !== null);
+  return item.doneDate === null && !isBooked && item.date < today;
 }
 
 export function buildDoneChange(item, doneDate) {
@@ -34,15 +33,15 @@ export function buildReopenChange(item) {
  * Marks the open items of `visit` as done. A dose stays open if it is booked for another day, or if
  * its last date had passed by then.
  */
-export function buildVisitDoneChanges(child, visit, today) {
-  const doneDate = getRecordDate(child, visit, today);
+export function buildVisitDoneChanges(visit, doneDate) {
   return visit.items
     .filter((item) => isOpen(item) && item.date === visit.date && !isAfterLastDate(item, doneDate))
     .map((item) => buildDoneChange(item, doneDate));
 }
 
 export function canMarkVisitDone(child, visit, today) {
-  return visit.state !== 'skipped' && buildVisitDoneChanges(child, visit, today).length > 0;
+  const doneDate = getRecordDate(child, visit, today);
+  return visit.state !== 'skipped' && buildVisitDoneChanges(visit, doneDate).length > 0;
 }
 
 /** Returns the changes that revert `changes`. `items` holds the state from before them. */

@@ -24,15 +24,22 @@ describe('getRecordDate', () => {
 describe('isDoneDateAmbiguous', () => {
   const DONE_VISIT = { 'visit-6-weeks': { doneDate: '2026-12-11' } };
 
-  it('is true for a leftover dose on a later day', () => {
-    const { visit, item } = buildVisitItem('rotavirus-1', DONE_VISIT);
+  it.each([
+    ['a leftover dose', 'rotavirus-1', DONE_VISIT],
+    ['a check-up without an appointment', 'visit-6-weeks', {}],
+  ])('is true on a later day for %s', (description, checkupId, fieldsById) => {
+    const { visit, item } = buildVisitItem(checkupId, fieldsById);
 
     expect(isDoneDateAmbiguous(visit, item, '2026-12-12')).toBe(true);
   });
 
   it.each([
     ['on the day of the check-up', DONE_VISIT, '2026-12-11'],
-    ['while the check-up is open', {}, '2026-12-20'],
+    [
+      'while the booked check-up is open',
+      { 'visit-6-weeks': { appointmentAt: '2026-12-18T10:00' } },
+      '2026-12-20',
+    ],
     [
       'for a dose with its own appointment',
       { ...DONE_VISIT, 'rotavirus-1': { appointmentAt: '2026-12-18T10:00' } },
@@ -48,9 +55,7 @@ describe('isDoneDateAmbiguous', () => {
 describe('buildVisitDoneChanges', () => {
   function listChangedIds(fieldsById) {
     const { visit } = buildVisitItem('visit-3-months', fieldsById);
-    return buildVisitDoneChanges(buildChild(), visit, '2027-03-10').map(
-      (change) => change.checkupId,
-    );
+    return buildVisitDoneChanges(visit, visit.date).map((change) => change.checkupId);
   }
 
   it('marks the check-up and every dose', () => {

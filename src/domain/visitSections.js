@@ -34,6 +34,18 @@ export function groupVisits(visits, today) {
   return { ...sections, next };
 }
 
+/**
+ * Returns the visit whose questions and summary are offered, or null. A visit can take place after
+ * its computed date, so its questions stay until it is marked or the next visit is booked.
+ */
+export function findVisitToPrepare({ recent, next }) {
+  const isAwaited = (visit) => visit.appointmentAt === null && visit.questionsText !== null;
+  if (next?.appointmentAt) {
+    return next;
+  }
+  return recent.findLast(isAwaited) ?? next;
+}
+
 /** Returns the first pending attendance from `today` to 7 days ahead, or null. */
 export function findUpcomingAttendance(visits, today) {
   const range = { startDate: today, endDate: addCalendarDays(today, UPCOMING_VISIT_DAYS) };

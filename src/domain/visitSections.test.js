@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { buildDefaultVisits } from '../../test/builders/buildVisit';
 import checkups from '../data/checkups.json';
 import { addCalendarDays, toInstant } from '../utils/calendarDate';
-import { findUpcomingAttendance, groupVisits } from './visitSections';
+import { findUpcomingAttendance, findVisitToPrepare, groupVisits } from './visitSections';
 
 function listSectionNames(visitId, fieldsById, today) {
   return Object.entries(groupVisits(buildDefaultVisits(fieldsById), today))
@@ -77,5 +77,26 @@ describe('findUpcomingAttendance', () => {
 
   it.each(['2027-01-21', '2027-01-30'])('on %s returns null', (today) => {
     expect(findUpcomingAttendance(buildDefaultVisits(), today)).toBeNull();
+  });
+});
+
+describe('findVisitToPrepare', () => {
+  const questionsText = 'Sleep?';
+
+  it.each([
+    [{}, 'visit-4-months'],
+    [{ 'visit-3-months': { questionsText } }, 'visit-3-months'],
+    [{ 'visit-3-months': { questionsText, appointmentAt: '2027-02-01T10:00' } }, 'visit-4-months'],
+    [
+      {
+        'visit-3-months': { questionsText },
+        'visit-4-months': { appointmentAt: '2027-03-01T10:00' },
+      },
+      'visit-4-months',
+    ],
+  ])('with %j, five days after the 3-month date, returns %s', (fieldsById, expectedId) => {
+    const sections = groupVisits(buildDefaultVisits(fieldsById), '2027-02-03');
+
+    expect(findVisitToPrepare(sections).id).toBe(expectedId);
   });
 });

@@ -11,7 +11,6 @@ import {
 import { localizeText } from '../i18n/i18n';
 import { useUpdateCheckupRecordsMutation } from '../store/checkupEndpoints';
 import { useQuickAction } from './useQuickAction';
-import { useToday } from './useToday';
 
 /** Returns `saveChanges(changes)` for the records of `child`. It rejects if the write fails. */
 export function useSaveCheckupChanges(child) {
@@ -23,7 +22,6 @@ export function useSaveCheckupChanges(child) {
 /** Returns the one-tap actions on the visits of `child`. Each confirms with an Undo snackbar. */
 export function useCheckupActions(child) {
   const { t } = useTranslation();
-  const today = useToday();
   const showSnackbar = useShowSnackbar();
   const saveChanges = useSaveCheckupChanges(child);
 
@@ -42,8 +40,8 @@ export function useCheckupActions(child) {
     reopenItem(item) {
       applyChanges([item], [buildReopenChange(item)], formatMessage('health.marked.open', item));
     },
-    markVisitDone(visit) {
-      const changes = buildVisitDoneChanges(child, visit, today);
+    markVisitDone(visit, doneDate) {
+      const changes = buildVisitDoneChanges(visit, doneDate);
       applyChanges(visit.items, changes, formatMessage('health.marked.done', visit));
     },
     /** The doses stay open, because a visit that was not held does not cancel its vaccines. */
@@ -53,7 +51,7 @@ export function useCheckupActions(child) {
     },
     markEarlierVisitsDone(visits) {
       const items = visits.flatMap((visit) => visit.items);
-      const changes = visits.flatMap((visit) => buildVisitDoneChanges(child, visit, today));
+      const changes = visits.flatMap((visit) => buildVisitDoneChanges(visit, visit.date));
       applyChanges(items, changes, t('health.marked.earlier', { name: child.name }));
     },
   };

@@ -53,6 +53,11 @@ test('recent visit and leftover dose', async ({ app, captureScreen }) => {
   await captureScreen('health-recent');
   await app.pressButton(getLabel(app, 'visit-6-weeks'));
   await app.pressControl('checkbox', getLabel(app, 'visit-6-weeks'));
+  await captureScreen('health-visit-date');
+  await app.page
+    .getByRole('dialog')
+    .getByText(app.t('health.around', { date: '' }))
+    .click();
   await captureScreen('visit-six-weeks', { isFullHeight: true });
   await app.pressButton(app.t('common.back'));
   await captureScreen('health-leftover');

@@ -17,6 +17,7 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { AgeLimitNotice } from './AgeLimitNotice';
 import { getItemAppearance } from './getItemAppearance';
+import { VisitDoneButton } from './VisitDoneButton';
 import { VisitRow } from './VisitRow';
 
 /** Names a dose that Done also marks. */
@@ -37,7 +38,7 @@ function DoseLine({ dose, today }) {
 export function RecentVisitCard({ child, visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { markVisitDone, skipVisit } = useCheckupActions(child);
+  const { skipVisit } = useCheckupActions(child);
   const today = useToday();
   const expiredDose = visit.doses.find((dose) => exceedsAgeLimit(dose, today));
 
@@ -45,15 +46,15 @@ export function RecentVisitCard({ child, visit }) {
     navigation.navigate(ROUTES.appointmentForm, { childId: child.id, checkupId: visit.id });
   }
 
-  const actions = [
-    {
-      label: t('health.states.checkup.done'),
-      accent: 'growth',
-      onPress: () => markVisitDone(visit),
-    },
-    { label: t('health.newDate'), onPress: openAppointmentForm },
-    { label: t('health.states.checkup.skipped'), onPress: () => skipVisit(visit) },
-  ];
+  function getButtonProps(label) {
+    return {
+      variant: 'tonal',
+      icon: null,
+      label,
+      'aria-label': `${label}, ${localizeText(visit.label)}`,
+      style: styles.action,
+    };
+  }
 
   return (
     <Card style={styles.card}>
@@ -70,15 +71,16 @@ export function RecentVisitCard({ child, visit }) {
         ))}
       </View>
       <View style={styles.actions}>
-        {actions.map((action) => (
-          <Button
-            key={action.label}
-            variant="tonal"
-            aria-label={`${action.label}, ${localizeText(visit.label)}`}
-            style={styles.action}
-            {...action}
-          />
-        ))}
+        <VisitDoneButton
+          {...getButtonProps(t('health.states.checkup.done'))}
+          child={child}
+          visit={visit}
+        />
+        <Button {...getButtonProps(t('health.newDate'))} onPress={openAppointmentForm} />
+        <Button
+          {...getButtonProps(t('health.states.checkup.skipped'))}
+          onPress={() => skipVisit(visit)}
+        />
       </View>
       {expiredDose && <AgeLimitNotice dose={expiredDose} />}
     </Card>

@@ -3,18 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../domain/visits';
 import { useCheckupActions } from '../../hooks/useCheckupActions';
 import { Button } from '../Button';
+import { DoneDatePrompt } from './DoneDatePrompt';
 
-export function VisitDoneButton({ child, visit }) {
+export function VisitDoneButton({ child, visit, ...buttonProps }) {
   const { t } = useTranslation();
   const { markVisitDone } = useCheckupActions(child);
+  const markDone = (doneDate) => markVisitDone(visit, doneDate);
 
   return (
-    <Button
-      variant="tonal"
-      accent="growth"
-      icon="check-all"
-      label={isOpen(visit) ? t('health.markVisitDone') : t('health.markRestDone')}
-      onPress={() => markVisitDone(visit)}
-    />
+    <DoneDatePrompt child={child} visit={visit} onChoose={markDone}>
+      {(requestDoneDate) => (
+        <Button
+          variant="tonal"
+          accent="growth"
+          icon="check-all"
+          label={isOpen(visit) ? t('health.markVisitDone') : t('health.markRestDone')}
+          onPress={requestDoneDate}
+          {...buttonProps}
+        />
+      )}
+    </DoneDatePrompt>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { groupVisits, listLeftoverDoses } from '../../domain/visitSections';
+import { findVisitToPrepare, groupVisits, listLeftoverDoses } from '../../domain/visitSections';
 import { useToday } from '../../hooks/useToday';
 import { listVisitFacts } from '../../i18n/formatVisit';
 import { joinWithDot } from '../../utils/text';
@@ -27,6 +27,7 @@ export function VisitSections({ child, visits }) {
   const { t } = useTranslation();
   const today = useToday();
   const { recent, withLeftoverDoses, doneToday, next, earlier, later } = groupVisits(visits, today);
+  const visitToPrepare = findVisitToPrepare({ recent, next });
   const removableRowCount = recent.length + withLeftoverDoses.flatMap(listLeftoverDoses).length;
 
   return (
@@ -51,8 +52,8 @@ export function VisitSections({ child, visits }) {
       )}
       {next && <ReminderOffer />}
       <ListCard>
-        {next && <QuestionsRow child={child} visit={next} maxLineCount={2} />}
-        <VisitSummaryRow child={child} visit={next} />
+        {visitToPrepare && <QuestionsRow child={child} visit={visitToPrepare} maxLineCount={2} />}
+        <VisitSummaryRow child={child} visit={visitToPrepare} />
       </ListCard>
       {earlier.length > 0 && <EarlierVisits child={child} visits={earlier} />}
       {later.length > 0 && <LaterVisits child={child} visits={later} />}

@@ -69,10 +69,11 @@ describe('the next visit', () => {
 });
 
 describe('an open visit of the last 30 days', () => {
-  it('is completed with its dose on its own date by Done', async () => {
+  it('can be completed with its dose on its computed date', async () => {
     const { readRecords } = await renderHealthTab();
 
     await pressButton('Done, 6-week visit');
+    await pressButton('Around 11 December 2026');
 
     expect(await readRecords()).toMatchObject({
       'visit-6-weeks': { doneDate: '2026-12-11' },
