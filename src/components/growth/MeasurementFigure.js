@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import {
   formatMeasurement,
   formatMeasureName,
@@ -15,6 +16,8 @@ import { OUTLIER_ACCENT } from './OutlierTag';
 /** One value of a growth entry with its percentile: a third of the card, or more if it needs it. */
 export function MeasurementFigure({ child, measurement, onPress }) {
   const { t } = useTranslation();
+  // On a narrow screen, three percentile labels on one line would run together.
+  const wordSeparator = useIsNarrowScreen() ? '\n' : ' ';
   const { measure, date, percentile, isOutlier } = measurement;
   const name = formatMeasureName(measure, child, date);
   const valueText = formatMeasurement(measurement);
@@ -34,7 +37,7 @@ export function MeasurementFigure({ child, measurement, onPress }) {
       <AppText variant="bodyStrong">{valueText}</AppText>
       {percentileLabel && (
         <AppText variant="caption" color={isOutlier ? OUTLIER_ACCENT : 'growth'}>
-          {percentileLabel}
+          {percentileLabel.replace(/\s/, wordSeparator)}
         </AppText>
       )}
     </Touchable>

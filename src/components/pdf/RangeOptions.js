@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { filterByRange } from '../../domain/diaryExport';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useToday } from '../../hooks/useToday';
 import { formatDateRange } from '../../i18n/formatDate';
 import { ListCard } from '../ListCard';
@@ -11,12 +12,14 @@ import { ListRow } from '../ListRow';
 export function RangeOptions({ rangesByName, outline, selectedName, onSelect, children }) {
   const { t } = useTranslation();
   const today = useToday();
+  const isNarrow = useIsNarrowScreen();
 
   function describeRange(range) {
-    return {
-      subtitle: formatDateRange(range.startDate, range.endDate, today),
-      value: t('diaryExport.entryCount', { count: filterByRange(outline, range).length }),
-    };
+    const dates = formatDateRange(range.startDate, range.endDate, today);
+    const entryCount = t('diaryExport.entryCount', { count: filterByRange(outline, range).length });
+    return isNarrow
+      ? { subtitle: `${dates}\n${entryCount}` }
+      : { subtitle: dates, value: entryCount };
   }
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { isTimelineCorrected } from '../../domain/correctedAge';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatAge, formatCorrectedAge } from '../../i18n/formatAge';
 import { localizeText } from '../../i18n/i18n';
 import { AppText } from '../AppText';
@@ -18,6 +19,7 @@ const MAX_LOGO_SIZE = 104;
 /** `currentMilestone` is undefined from week 260. */
 export function AgeCard({ child, today, currentMilestone, onOpenMilestone }) {
   const { t } = useTranslation();
+  const ageVariant = useIsNarrowScreen() ? 'headline' : 'title';
   const logoSize = useWindowDimensions().width * LOGO_WIDTH_RATIO;
 
   return (
@@ -28,7 +30,7 @@ export function AgeCard({ child, today, currentMilestone, onOpenMilestone }) {
           <AppText variant="label" color="textMuted">
             {t('timeline.childIs', { name: child.name })}
           </AppText>
-          <AppText variant="title">{formatAge(child.birthDate, today)}</AppText>
+          <AppText variant={ageVariant}>{formatAge(child.birthDate, today)}</AppText>
           {isTimelineCorrected(child, today) && (
             <AppText variant="label">{formatCorrectedAge(child.expectedBirthDate, today)}</AppText>
           )}

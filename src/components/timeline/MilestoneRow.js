@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MILESTONE_APPEARANCE } from '../../constants/milestoneAppearance';
 import { SPACING } from '../../constants/theme';
 import { MILESTONE_COUNT } from '../../domain/timeline';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatDateRange } from '../../i18n/formatDate';
 import { localizeText } from '../../i18n/i18n';
 import { joinWithComma } from '../../utils/text';
@@ -18,7 +19,7 @@ export function MilestoneRow({ period, today, onPress }) {
   const { t } = useTranslation();
   const { milestone, state, daysUntil, daysLeft, dayCount } = period;
   const isCurrent = state === 'current';
-  const isPast = state === 'past';
+  const isCompact = useIsNarrowScreen() || state === 'past';
 
   const title = localizeText(milestone.title);
   const dateRange = formatDateRange(period.startDate, period.endDate, today);
@@ -38,13 +39,13 @@ export function MilestoneRow({ period, today, onPress }) {
         accessibilityHint={t('timeline.openHint')}
         borderAccent={isCurrent && 'primary'}
         onPress={onPress}
-        style={[styles.card, isPast && styles.compactCard]}
+        style={[styles.card, isCompact && styles.compactCard]}
       >
         <View style={styles.summary}>
-          <IconBadge {...MILESTONE_APPEARANCE[milestone.id]} size={isPast ? 32 : 40} />
+          <IconBadge {...MILESTONE_APPEARANCE[milestone.id]} size={isCompact ? 32 : 40} />
           <View style={styles.columns}>
             <View style={styles.titleColumn}>
-              <AppText variant={isPast ? 'labelStrong' : 'bodyStrong'}>{title}</AppText>
+              <AppText variant={isCompact ? 'labelStrong' : 'bodyStrong'}>{title}</AppText>
             </View>
             {isCurrent ? (
               <Tag label={stateLabel} />
@@ -54,7 +55,7 @@ export function MilestoneRow({ period, today, onPress }) {
               </AppText>
             )}
             <AppText
-              variant={isPast ? 'caption' : 'label'}
+              variant={isCompact ? 'caption' : 'label'}
               color="textMuted"
               style={styles.dateRange}
             >
