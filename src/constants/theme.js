@@ -34,12 +34,13 @@ export const FONTS = {
   extraBold: 'Nunito_800ExtraBold',
 };
 
+/** Nunito needs a line height of 1.364 times its size; below that, iOS clips the ring of Å. */
 export const TYPOGRAPHY = {
   numeral: { fontFamily: FONTS.extraBold, fontSize: 40 },
-  display: { fontFamily: FONTS.extraBold, fontSize: 28, lineHeight: 36 },
-  title: { fontFamily: FONTS.extraBold, fontSize: 24, lineHeight: 32 },
-  headline: { fontFamily: FONTS.extraBold, fontSize: 20, lineHeight: 27 },
-  heading: { fontFamily: FONTS.extraBold, fontSize: 18, lineHeight: 24 },
+  display: { fontFamily: FONTS.extraBold, fontSize: 28, lineHeight: 39 },
+  title: { fontFamily: FONTS.extraBold, fontSize: 24, lineHeight: 33 },
+  headline: { fontFamily: FONTS.extraBold, fontSize: 20, lineHeight: 28 },
+  heading: { fontFamily: FONTS.extraBold, fontSize: 18, lineHeight: 25 },
   bodyStrong: { fontFamily: FONTS.extraBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 23 },
   input: { fontFamily: FONTS.semiBold, fontSize: 16 },
