@@ -4,7 +4,7 @@
  */
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -29,7 +29,8 @@ export function addCalendarMonths(date, monthCount) {
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  // Date.parse reads a date without a time as UTC, where all days are equally long.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Ignores null and undefined items. */
