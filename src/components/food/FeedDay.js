@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +16,8 @@ import { ListCard } from '../ListCard';
 import { LogRow } from '../log/LogRow';
 import { SectionHeading } from '../SectionHeading';
 
-function FeedRow({ child, feedLog }) {
+/** Each field of the log is a prop, so that memo skips a row that a refetch left unchanged. */
+const FeedRow = memo(function FeedRow({ child, ...feedLog }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [deleteFeedLog] = useDeleteFeedLogMutation();
@@ -36,7 +38,7 @@ function FeedRow({ child, feedLog }) {
       onDelete={() => deleteFeedLog(id).unwrap()}
     />
   );
-}
+});
 
 /** `day` comes from `groupFeedPagesByDay`. */
 export function FeedDay({ child, day: { date, rows, totals } }) {
@@ -52,7 +54,7 @@ export function FeedDay({ child, day: { date, rows, totals } }) {
       />
       <ListCard>
         {rows.map((feedLog) => (
-          <FeedRow key={feedLog.id} child={child} feedLog={feedLog} />
+          <FeedRow key={feedLog.id} child={child} {...feedLog} />
         ))}
       </ListCard>
     </View>

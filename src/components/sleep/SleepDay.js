@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +36,8 @@ function SleepDayHeading({ date, rangeLogs }) {
   );
 }
 
-function SleepRow({ child, sleepLog }) {
+/** Each field of the log is a prop, so that memo skips a row that a refetch left unchanged. */
+const SleepRow = memo(function SleepRow({ child, ...sleepLog }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [deleteSleepLog] = useDeleteSleepLogMutation();
@@ -57,7 +59,7 @@ function SleepRow({ child, sleepLog }) {
       onDelete={() => deleteSleepLog(id).unwrap()}
     />
   );
-}
+});
 
 /** `day` comes from `groupSleepPagesByDay`. */
 export function SleepDay({ child, day: { date, rows, rangeLogs } }) {
@@ -71,7 +73,7 @@ export function SleepDay({ child, day: { date, rows, rangeLogs } }) {
       ) : (
         <ListCard>
           {rows.map((sleepLog) => (
-            <SleepRow key={sleepLog.id} child={child} sleepLog={sleepLog} />
+            <SleepRow key={sleepLog.id} child={child} {...sleepLog} />
           ))}
         </ListCard>
       )}
