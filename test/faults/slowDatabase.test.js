@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildChild, buildSibling } from '../builders/buildChild';
-import { suspendNextCall } from '../diaryActions';
+import { suspendNextCall } from '../suspendNextCall';
 import { renderLogApp } from '../renderLogApp';
 import { seedChildRecords } from '../seedChildRecords';
 import { pressButton, pressControl, pressTab, switchChild } from '../userActions';

@@ -35,7 +35,7 @@ function FeedOverview({ totals: { feedCount, durationMin, amountMl } = EMPTY_FEE
   );
 }
 
-/** Pass `child.id` as `key`: `data` keeps the previous result when a query's arguments change. */
+/** Needs one `key` per child: `data` keeps the previous result when a query's arguments change. */
 export function FoodSegment({ child }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

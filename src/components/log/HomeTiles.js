@@ -9,7 +9,7 @@ import { SwitchSideButton } from '../food/SwitchSideButton';
 import { GrowthTile } from '../growth/GrowthTile';
 import { SleepTile } from '../sleep/SleepTile';
 
-/** Pass `child.id` as `key`, so that a child switch resets the repeated-tap guards. */
+/** Needs one `key` per child, so that a child switch resets the repeated-tap guards. */
 export function HomeTiles({ child }) {
   const surfaceStyle = useSurfaceStyle();
   const feedStatusQuery = useGetFeedStatusQuery(child.id);

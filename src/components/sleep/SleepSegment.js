@@ -20,7 +20,7 @@ import { SleepIllustration } from './SleepIllustration';
 import { SleepTimerCard } from './SleepTimerCard';
 import { SleepWeekPager } from './SleepWeekPager';
 
-/** Pass `child.id` as `key`: `data` keeps the previous result when a query's arguments change. */
+/** Needs one `key` per child: `data` keeps the previous result when a query's arguments change. */
 export function SleepSegment({ child }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
