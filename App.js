@@ -42,7 +42,7 @@ function StartedApp() {
 
 /** `services` holds every device capability; see src/services/createDeviceServices.js. */
 export function App({ services }) {
-  const { store, failure, retry } = useStartup(services);
+  const { store, failure, retryStartup } = useStartup(services);
 
   return (
     <GestureHandlerRootView>
@@ -57,7 +57,7 @@ export function App({ services }) {
             <ThemeProvider themeSetting={failure.theme}>
               <FailureScreen
                 reason={failure.error instanceof NewerSchemaError ? 'newerData' : 'startup'}
-                onRetry={retry}
+                onRetry={retryStartup}
               />
             </ThemeProvider>
           )}

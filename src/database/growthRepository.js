@@ -1,6 +1,7 @@
 import { MEASURE_DEFINITIONS } from '../domain/growthMeasures';
 
 const LATEST_FIRST = 'ORDER BY date DESC, createdAt DESC, id DESC';
+const FIRST_PAGE_CURSOR = { date: '9999-12-31', createdAt: 0, id: '' };
 
 /** Returns every entry of a child, oldest first. */
 export function listGrowthEntries(database, childId) {
@@ -12,16 +13,11 @@ export function listGrowthEntries(database, childId) {
 
 /** Returns at most `limit` entries, latest first, that follow `lastRow` (null for the first page). */
 export function listGrowthEntryPage(database, { childId, lastRow, limit }) {
-  if (!lastRow) {
-    return database.getAll(
-      `SELECT * FROM growthEntries WHERE childId = ? ${LATEST_FIRST} LIMIT ?`,
-      [childId, limit],
-    );
-  }
+  const { date, createdAt, id } = lastRow ?? FIRST_PAGE_CURSOR;
   return database.getAll(
     `SELECT * FROM growthEntries
      WHERE childId = ? AND (date, createdAt, id) < (?, ?, ?) ${LATEST_FIRST} LIMIT ?`,
-    [childId, lastRow.date, lastRow.createdAt, lastRow.id, limit],
+    [childId, date, createdAt, id, limit],
   );
 }
 

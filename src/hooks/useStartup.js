@@ -33,14 +33,14 @@ async function startApp(services) {
   }
 }
 
-/** Returns `store` once the app is ready, or `failure` and `retry`. Neither is set while loading. */
+/** Returns `store` once the app is ready, `failure` if it cannot start, and `retryStartup`. */
 export function useStartup(services) {
   const [result, setResult] = useState({});
-  const start = useCallback(() => startApp(services).then(setResult), [services]);
+  const runStartup = useCallback(() => startApp(services).then(setResult), [services]);
 
   useEffect(() => {
-    start();
-  }, [start]);
+    runStartup();
+  }, [runStartup]);
 
-  return { ...result, retry: start };
+  return { ...result, retryStartup: runStartup };
 }

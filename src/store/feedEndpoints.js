@@ -53,7 +53,7 @@ async function loadFeedFormData({ childId, feedLogId }, { database }) {
   };
 }
 
-export const feedApi = api.injectEndpoints({
+const feedApi = api.injectEndpoints({
   endpoints: (build) => ({
     getFeedPages: build.infiniteQuery({
       infiniteQueryOptions: KEYSET_PAGING,

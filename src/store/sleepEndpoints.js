@@ -41,7 +41,7 @@ async function loadSleepFormData({ sleepLogId }, { database }) {
   };
 }
 
-export const sleepApi = api.injectEndpoints({
+const sleepApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSleepPages: build.infiniteQuery({
       infiniteQueryOptions: KEYSET_PAGING,
