@@ -2,11 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { Celebration } from '../components/timeline/Celebration';
 import { ROUTES } from '../constants/routes';
-import { DiaryScreen } from '../screens/diary/DiaryScreen';
-import { HealthScreen } from '../screens/health/HealthScreen';
-import { LogScreen } from '../screens/log/LogScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { TimelineScreen } from '../screens/timeline/TimelineScreen';
+import { SCREEN_LOADERS } from './screenLoaders';
 import { TabBar } from './TabBar';
 import { useReminderTaps } from './useReminderTaps';
 
@@ -21,11 +17,11 @@ export function MainTabs({ navigation }) {
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
       >
-        <Tab.Screen name={ROUTES.timeline} component={TimelineScreen} />
-        <Tab.Screen name={ROUTES.log} component={LogScreen} />
-        <Tab.Screen name={ROUTES.diary} component={DiaryScreen} />
-        <Tab.Screen name={ROUTES.health} component={HealthScreen} />
-        <Tab.Screen name={ROUTES.settings} component={SettingsScreen} />
+        <Tab.Screen name={ROUTES.timeline} getComponent={SCREEN_LOADERS.timeline} />
+        <Tab.Screen name={ROUTES.log} getComponent={SCREEN_LOADERS.log} />
+        <Tab.Screen name={ROUTES.diary} getComponent={SCREEN_LOADERS.diary} />
+        <Tab.Screen name={ROUTES.health} getComponent={SCREEN_LOADERS.health} />
+        <Tab.Screen name={ROUTES.settings} getComponent={SCREEN_LOADERS.settings} />
       </Tab.Navigator>
       <Celebration />
     </>

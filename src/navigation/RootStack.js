@@ -3,28 +3,8 @@ import { Platform } from 'react-native';
 
 import { ROUTES } from '../constants/routes';
 import { useTheme } from '../context/ThemeContext';
-import { AddChildScreen } from '../screens/children/AddChildScreen';
-import { DeleteChildScreen } from '../screens/children/DeleteChildScreen';
-import { EditChildScreen } from '../screens/children/EditChildScreen';
-import { FirstRunScreen } from '../screens/children/FirstRunScreen';
-import { DiaryEntryScreen } from '../screens/diary/DiaryEntryScreen';
-import { DiaryFormScreen } from '../screens/diary/DiaryFormScreen';
-import { PhotoViewerScreen } from '../screens/diary/PhotoViewerScreen';
-import { GrowthChartScreen } from '../screens/growth/GrowthChartScreen';
-import { GrowthFormScreen } from '../screens/growth/GrowthFormScreen';
-import { AppointmentFormScreen } from '../screens/health/AppointmentFormScreen';
-import { CheckupFormScreen } from '../screens/health/CheckupFormScreen';
-import { QuestionsFormScreen } from '../screens/health/QuestionsFormScreen';
-import { VisitScreen } from '../screens/health/VisitScreen';
-import { FeedFormScreen } from '../screens/log/FeedFormScreen';
-import { SleepFormScreen } from '../screens/log/SleepFormScreen';
-import { DiaryExportScreen } from '../screens/pdf/DiaryExportScreen';
-import { DiaryPreviewScreen } from '../screens/pdf/DiaryPreviewScreen';
-import { VisitSummaryScreen } from '../screens/pdf/VisitSummaryScreen';
-import { AboutScreen } from '../screens/settings/AboutScreen';
-import { MilestoneScreen } from '../screens/timeline/MilestoneScreen';
-import { UrgentHelpScreen } from '../screens/timeline/UrgentHelpScreen';
 import { MainTabs } from './MainTabs';
+import { SCREEN_LOADERS } from './screenLoaders';
 import { useHideSnackbarOnPush } from './useHideSnackbarOnPush';
 
 const Stack = createStackNavigator();
@@ -53,29 +33,36 @@ export function RootStack({ hasChildren }) {
       {hasChildren ? (
         <>
           <Stack.Screen name={ROUTES.tabs} component={MainTabs} />
-          <Stack.Screen name={ROUTES.addChild} component={AddChildScreen} />
-          <Stack.Screen name={ROUTES.milestone} component={MilestoneScreen} />
-          <Stack.Screen name={ROUTES.urgentHelp} component={UrgentHelpScreen} />
-          <Stack.Screen name={ROUTES.editChild} component={EditChildScreen} />
-          <Stack.Screen name={ROUTES.deleteChild} component={DeleteChildScreen} />
-          <Stack.Screen name={ROUTES.about} component={AboutScreen} />
-          <Stack.Screen name={ROUTES.sleepForm} component={SleepFormScreen} />
-          <Stack.Screen name={ROUTES.feedForm} component={FeedFormScreen} />
-          <Stack.Screen name={ROUTES.growthForm} component={GrowthFormScreen} />
-          <Stack.Screen name={ROUTES.growthChart} component={GrowthChartScreen} />
-          <Stack.Screen name={ROUTES.diaryEntry} component={DiaryEntryScreen} />
-          <Stack.Screen name={ROUTES.diaryForm} component={DiaryFormScreen} getId={getEntryId} />
-          <Stack.Screen name={ROUTES.photoViewer} component={PhotoViewerScreen} />
-          <Stack.Screen name={ROUTES.visit} component={VisitScreen} />
-          <Stack.Screen name={ROUTES.checkupForm} component={CheckupFormScreen} />
-          <Stack.Screen name={ROUTES.appointmentForm} component={AppointmentFormScreen} />
-          <Stack.Screen name={ROUTES.questionsForm} component={QuestionsFormScreen} />
-          <Stack.Screen name={ROUTES.diaryExport} component={DiaryExportScreen} />
-          <Stack.Screen name={ROUTES.diaryPreview} component={DiaryPreviewScreen} />
-          <Stack.Screen name={ROUTES.visitSummary} component={VisitSummaryScreen} />
+          <Stack.Screen name={ROUTES.addChild} getComponent={SCREEN_LOADERS.addChild} />
+          <Stack.Screen name={ROUTES.milestone} getComponent={SCREEN_LOADERS.milestone} />
+          <Stack.Screen name={ROUTES.urgentHelp} getComponent={SCREEN_LOADERS.urgentHelp} />
+          <Stack.Screen name={ROUTES.editChild} getComponent={SCREEN_LOADERS.editChild} />
+          <Stack.Screen name={ROUTES.deleteChild} getComponent={SCREEN_LOADERS.deleteChild} />
+          <Stack.Screen name={ROUTES.about} getComponent={SCREEN_LOADERS.about} />
+          <Stack.Screen name={ROUTES.sleepForm} getComponent={SCREEN_LOADERS.sleepForm} />
+          <Stack.Screen name={ROUTES.feedForm} getComponent={SCREEN_LOADERS.feedForm} />
+          <Stack.Screen name={ROUTES.growthForm} getComponent={SCREEN_LOADERS.growthForm} />
+          <Stack.Screen name={ROUTES.growthChart} getComponent={SCREEN_LOADERS.growthChart} />
+          <Stack.Screen name={ROUTES.diaryEntry} getComponent={SCREEN_LOADERS.diaryEntry} />
+          <Stack.Screen
+            name={ROUTES.diaryForm}
+            getComponent={SCREEN_LOADERS.diaryForm}
+            getId={getEntryId}
+          />
+          <Stack.Screen name={ROUTES.photoViewer} getComponent={SCREEN_LOADERS.photoViewer} />
+          <Stack.Screen name={ROUTES.visit} getComponent={SCREEN_LOADERS.visit} />
+          <Stack.Screen name={ROUTES.checkupForm} getComponent={SCREEN_LOADERS.checkupForm} />
+          <Stack.Screen
+            name={ROUTES.appointmentForm}
+            getComponent={SCREEN_LOADERS.appointmentForm}
+          />
+          <Stack.Screen name={ROUTES.questionsForm} getComponent={SCREEN_LOADERS.questionsForm} />
+          <Stack.Screen name={ROUTES.diaryExport} getComponent={SCREEN_LOADERS.diaryExport} />
+          <Stack.Screen name={ROUTES.diaryPreview} getComponent={SCREEN_LOADERS.diaryPreview} />
+          <Stack.Screen name={ROUTES.visitSummary} getComponent={SCREEN_LOADERS.visitSummary} />
         </>
       ) : (
-        <Stack.Screen name={ROUTES.firstRun} component={FirstRunScreen} />
+        <Stack.Screen name={ROUTES.firstRun} getComponent={SCREEN_LOADERS.firstRun} />
       )}
     </Stack.Navigator>
   );
