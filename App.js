@@ -10,6 +10,7 @@ import { ThemeProvider } from './src/components/ThemeProvider';
 import { ServicesContext } from './src/context/ServicesContext';
 import { NewerSchemaError } from './src/database/migrate';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
+import { useReducedMotion } from './src/hooks/useReducedMotion';
 import { useSettings } from './src/hooks/useSettings';
 import { useStartup } from './src/hooks/useStartup';
 import { AppNavigator } from './src/navigation/AppNavigator';
@@ -23,12 +24,12 @@ function CrashScreen({ resetErrorBoundary }) {
   return <FailureScreen reason="crash" onRetry={resetErrorBoundary} />;
 }
 
-function StartedApp() {
+function StartedApp({ isMotionReduced }) {
   const { theme } = useSettings();
   useAppLifecycle();
 
   return (
-    <ThemeProvider themeSetting={theme}>
+    <ThemeProvider themeSetting={theme} isMotionReduced={isMotionReduced}>
       <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => logError('Render', error)}>
         <OverlayHost>
           <SnackbarProvider>
@@ -43,6 +44,8 @@ function StartedApp() {
 /** `services` holds every device capability; see src/services/createDeviceServices.js. */
 export function App({ services }) {
   const { store, failure, retryStartup } = useStartup(services);
+  // Read while the store loads, because a later answer would render the first screen twice.
+  const isMotionReduced = useReducedMotion();
 
   return (
     <GestureHandlerRootView>
@@ -50,11 +53,11 @@ export function App({ services }) {
         <ServicesContext value={services}>
           {store && (
             <StoreProvider store={store}>
-              <StartedApp />
+              <StartedApp isMotionReduced={isMotionReduced} />
             </StoreProvider>
           )}
           {failure && (
-            <ThemeProvider themeSetting={failure.theme}>
+            <ThemeProvider themeSetting={failure.theme} isMotionReduced={isMotionReduced}>
               <FailureScreen
                 reason={failure.error instanceof NewerSchemaError ? 'newerData' : 'startup'}
                 onRetry={retryStartup}

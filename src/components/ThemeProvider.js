@@ -9,7 +9,6 @@ import {
 import { COLORS, FONTS } from '../constants/theme';
 import { useServices } from '../context/ServicesContext';
 import { ThemeContext } from '../context/ThemeContext';
-import { useReducedMotion } from '../hooks/useReducedMotion';
 import { SystemBars } from './SystemBars';
 
 const PAPER_FONTS = configureFonts({
@@ -38,11 +37,10 @@ function createPaperTheme({ colors, colorScheme, isMotionReduced }) {
 }
 
 /** `themeSetting` is 'system', 'light' or 'dark'. */
-export function ThemeProvider({ themeSetting, children }) {
+export function ThemeProvider({ themeSetting, isMotionReduced, children }) {
   const { setColorScheme } = useServices();
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = themeSetting === 'system' ? systemColorScheme : themeSetting;
-  const isMotionReduced = useReducedMotion();
 
   // Native pickers and the keyboard follow this override.
   useLayoutEffect(() => {
