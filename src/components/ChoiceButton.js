@@ -5,21 +5,15 @@ import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** An outlined option or shortcut that shares a row equally with its siblings. */
-export function ChoiceButton({
-  label,
-  isSelected = false,
-  accent = 'primary',
-  style,
-  ...touchableProps
-}) {
+/** An outlined option or shortcut in a ChoiceRow. */
+export function ChoiceButton({ label, isSelected = false, accent = 'primary', ...touchableProps }) {
   const { colors } = useTheme();
   const colorStyle = isSelected
     ? { borderColor: colors[accent], backgroundColor: colors[`${accent}Tint`] }
     : { borderColor: colors.divider };
 
   return (
-    <Touchable aria-label={label} style={[styles.button, colorStyle, style]} {...touchableProps}>
+    <Touchable aria-label={label} style={[styles.button, colorStyle]} {...touchableProps}>
       <AppText variant="labelStrong" color={isSelected ? accent : 'textMuted'} align="center">
         {label}
       </AppText>
@@ -30,7 +24,6 @@ export function ChoiceButton({
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    flexBasis: 0,
     justifyContent: 'center',
     padding: SPACING.xs,
     borderWidth: 1,

@@ -1,12 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-
-import { SPACING } from '../constants/theme';
 import { ChoiceButton } from './ChoiceButton';
+import { ChoiceRow } from './ChoiceRow';
 
 /** Selects one of `options`, which is `[{ value, label }]`. */
 export function ChoiceGroup({ label, options, value, accent, onChange }) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.row}>
+    <ChoiceRow role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <ChoiceButton
           key={option.value}
@@ -18,10 +16,6 @@ export function ChoiceGroup({ label, options, value, accent, onChange }) {
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </ChoiceRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-});

@@ -15,7 +15,7 @@ export function ScreenHeader({ title, actions }) {
   return (
     <HeaderBar>
       <IconButton isRaised icon="arrow-left" label={t('common.back')} onPress={closeScreen} />
-      <AppText role="heading" variant="headline" numberOfLines={2} style={styles.title}>
+      <AppText role="heading" variant="headline" isFixedSize numberOfLines={2} style={styles.title}>
         {title}
       </AppText>
       {actions}

@@ -1,25 +1,16 @@
 import { useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  DefaultTheme,
-  ThemeProvider as PaperThemeProvider,
-} from 'react-native-paper';
+import { DefaultTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
-import { COLORS, FONTS } from '../constants/theme';
+import { COLORS } from '../constants/theme';
 import { useServices } from '../context/ServicesContext';
 import { ThemeContext } from '../context/ThemeContext';
 import { SystemBars } from './SystemBars';
-
-const PAPER_FONTS = configureFonts({
-  config: { fontFamily: FONTS.extraBold, fontWeight: 'normal', letterSpacing: 0 },
-});
 
 function createPaperTheme({ colors, colorScheme, isMotionReduced }) {
   return {
     ...DefaultTheme,
     dark: colorScheme === 'dark',
-    fonts: PAPER_FONTS,
     animation: { scale: isMotionReduced ? 0 : 1 },
     colors: {
       ...DefaultTheme.colors,

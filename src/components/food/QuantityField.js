@@ -6,6 +6,7 @@ import { decrementQuantity, incrementQuantity } from '../../domain/feedLog';
 import { parseWholeNumber } from '../../utils/parseDecimal';
 import { AppText, FIXED_SIZE_PROPS } from '../AppText';
 import { ChoiceButton } from '../ChoiceButton';
+import { ChoiceRow } from '../ChoiceRow';
 import { FormField } from '../form/FormField';
 import { TextBox } from '../form/TextBox';
 import { IconBadge } from '../IconBadge';
@@ -58,7 +59,7 @@ function QuantityInput({ label, unit, range, presets, value, onChange, ...textBo
           onPress={() => setQuantity(incrementQuantity(quantity, range))}
         />
       </View>
-      <View style={styles.presets}>
+      <ChoiceRow>
         {presets.map((preset) => (
           <ChoiceButton
             key={preset}
@@ -67,10 +68,9 @@ function QuantityInput({ label, unit, range, presets, value, onChange, ...textBo
             accent="food"
             isSelected={preset === quantity}
             onPress={() => setQuantity(preset)}
-            style={styles.preset}
           />
         ))}
-      </View>
+      </ChoiceRow>
     </View>
   );
 }
@@ -101,6 +101,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     textAlign: 'center',
   },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  preset: { flexBasis: 'auto', minWidth: '17%' },
 });

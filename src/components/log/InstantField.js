@@ -9,6 +9,7 @@ import { useToday } from '../../hooks/useToday';
 import { formatTimeAgo } from '../../i18n/formatLog';
 import { getLatestDate, toCalendarDate } from '../../utils/calendarDate';
 import { ChoiceButton } from '../ChoiceButton';
+import { ChoiceRow } from '../ChoiceRow';
 import { DateTimeInput } from '../form/DateTimeInput';
 import { FormField } from '../form/FormField';
 import { useSetFormValues } from './useSetFormValues';
@@ -20,7 +21,7 @@ function InstantShortcuts({ name }) {
   const setFormValues = useSetFormValues();
 
   return (
-    <View style={styles.shortcuts}>
+    <ChoiceRow>
       {SHORTCUT_OFFSETS_MIN.map((minutes) => (
         <ChoiceButton
           key={minutes}
@@ -30,7 +31,7 @@ function InstantShortcuts({ name }) {
           }
         />
       ))}
-    </View>
+    </ChoiceRow>
   );
 }
 
@@ -67,5 +68,4 @@ export function InstantField({ name, label, child, hasShortcuts, onPickDate, onP
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  shortcuts: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -190,6 +190,18 @@ it('deleting the last child returns to the first run', async () => {
   expect(screen.getByText('Welcome to Varde')).toBeOnTheScreen();
 });
 
+it('clears the settings on the next start if deleting all data could not', async () => {
+  jest
+    .spyOn(app.services.settingsStorage, 'clear')
+    .mockRejectedValueOnce(new Error('Simulated failure'));
+  await openDeleteAll();
+  await pressButton('Delete everything');
+
+  await app.restartApp();
+
+  expect(await app.services.settingsStorage.read()).toBeNull();
+});
+
 describe('after deleting all data', () => {
   beforeEach(async () => {
     await writePhotoFiles(app.services, buildDiaryPhoto({ childId: 'unknown' }));
