@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import * as timeline from './src/domain/timeline';
 import { buildChild } from './test/builders/buildChild';
-import { createSqliteConnection } from './test/createSqliteConnection';
+import { createSqliteConnection } from './test/helpers/createSqliteConnection';
 import { renderApp } from './test/renderApp';
 import { pressButton } from './test/userActions';
 

@@ -1,10 +1,10 @@
-import { createSqliteConnection } from './createSqliteConnection';
 import { FakeDateTimePicker, FakeHtmlPreview } from './fakeNativeViews';
 import { createFakePdfExporter } from './fakePdfExporter';
 import { createFakePhotoPicker } from './fakePhotoPicker';
 import { createFakePhotoStorage } from './fakePhotoStorage';
 import { createFakeReminderScheduler } from './fakeReminderScheduler';
 import { createFakeSettingsStorage } from './fakeSettingsStorage';
+import { createSqliteConnection } from './helpers/createSqliteConnection';
 
 const ID_DIGIT_COUNT = 6;
 

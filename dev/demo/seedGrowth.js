@@ -1,4 +1,4 @@
-import { upsertGrowthEntry } from '../../src/database/growthRepository';
+import { upsertGrowthEntry } from '../../src/database/growthEntryRepository';
 import { getAgeDays } from '../../src/domain/age';
 import { calculateValueAtPercentile } from '../../src/domain/growthPercentile';
 import { MAX_REFERENCE_AGE_DAYS } from '../../src/domain/growthReference';

@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 
-/** The overview above a log. `figures` is `[{ label, value, spokenValue? }]`. */
+/** The overview above a log. `figures` is `[{ label, value, accessibleValue? }]`. */
 export function FigureRow({ figures }) {
   return (
     <View style={styles.row}>
-      {figures.map(({ label, value, spokenValue = value }) => (
+      {figures.map(({ label, value, accessibleValue = value }) => (
         <View
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${spokenValue}`}
+          aria-label={`${label}: ${accessibleValue}`}
           style={styles.figure}
         >
           <AppText variant="heading">{value}</AppText>

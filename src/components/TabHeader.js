@@ -5,8 +5,8 @@ import { useActiveChild, useChildren } from '../hooks/useChildren';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { AppText } from './AppText';
 import { ChildSwitcher } from './children/ChildSwitcher';
+import { TwinButton } from './children/TwinButton';
 import { HeaderBar } from './HeaderBar';
-import { TwinButton } from './log/TwinButton';
 
 const MAX_SHORT_TITLE_LENGTH = 10;
 

@@ -1,7 +1,7 @@
 import { buildCheckupRecord } from '../../test/builders/buildCheckupRecord';
 import { buildChild, buildSibling } from '../../test/builders/buildChild';
-import { createTestDatabase } from '../../test/createTestDatabase';
-import { readQueryPlan } from '../../test/readQueryPlan';
+import { createTestDatabase } from '../../test/helpers/createTestDatabase';
+import { readQueryPlan } from '../../test/helpers/readQueryPlan';
 import {
   listCheckupRecords,
   updateCheckupRecords,

@@ -1,6 +1,6 @@
 import { buildChild, buildSibling } from '../../test/builders/buildChild';
-import { createSqliteConnection } from '../../test/createSqliteConnection';
-import { createTestDatabase } from '../../test/createTestDatabase';
+import { createSqliteConnection } from '../../test/helpers/createSqliteConnection';
+import { createTestDatabase } from '../../test/helpers/createTestDatabase';
 import { listChildren, upsertChild } from './childRepository';
 import { connectDatabase } from './connectDatabase';
 import { NewerSchemaError } from './migrate';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { buildChild } from '../../test/builders/buildChild';
-import { createTestDatabase } from '../../test/createTestDatabase';
+import { createTestDatabase } from '../../test/helpers/createTestDatabase';
 import { getDiaryDraft, listDiaryDrafts, upsertDiaryDraft } from './diaryDraftRepository';
 
 const DRAFT = { entryId: 'entry-1', childId: 'nora', content: {}, updatedAt: 1 };

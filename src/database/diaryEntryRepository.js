@@ -71,3 +71,14 @@ export async function listDiaryEntries(database, { limit, ...filter }) {
 export async function deleteDiaryEntry(database, entryId) {
   await database.run('DELETE FROM diaryEntries WHERE id = ?', [entryId]);
 }
+
+/** Returns `{ id, date, photoCount }` for each entry, oldest first. It reads only indexes. */
+export function getDiaryOutline(database, childId) {
+  return database.getAll(
+    `SELECT id, date, (SELECT count(*) FROM diaryPhotos WHERE entryId = entry.id) AS photoCount
+     FROM diaryEntries AS entry
+     WHERE childId = ?
+     ORDER BY date, createdAt, id`,
+    [childId],
+  );
+}

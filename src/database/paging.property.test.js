@@ -4,9 +4,9 @@ import { buildChild, buildSibling } from '../../test/builders/buildChild';
 import { buildFeedLog } from '../../test/builders/buildFeedLog';
 import { buildGrowthEntry } from '../../test/builders/buildGrowthEntry';
 import { buildSleepLog } from '../../test/builders/buildSleepLog';
-import { createTestDatabase } from '../../test/createTestDatabase';
+import { createTestDatabase } from '../../test/helpers/createTestDatabase';
 import { listFeedLogs, upsertFeedLog } from './feedLogRepository';
-import { listGrowthEntryPage, upsertGrowthEntry } from './growthRepository';
+import { listGrowthEntryPage, upsertGrowthEntry } from './growthEntryRepository';
 import { listSleepLogs, upsertSleepLog } from './sleepLogRepository';
 
 /** With only three dates, most page boundaries fall between rows whose sort keys are equal. */

@@ -1,6 +1,6 @@
 import { buildChild, buildSibling } from '../../test/builders/buildChild';
-import { createTestDatabase } from '../../test/createTestDatabase';
-import { seedLogRows } from '../../test/seedLogRows';
+import { createTestDatabase } from '../../test/helpers/createTestDatabase';
+import { seedLogRows } from '../../test/seeds/seedLogRows';
 import { getLastSleepEnd, listSleepLogs, listSleepLogsInRange } from './sleepLogRepository';
 
 async function createDatabase(sleeps) {

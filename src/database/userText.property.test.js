@@ -4,7 +4,7 @@ import { buildCheckupRecord } from '../../test/builders/buildCheckupRecord';
 import { buildChild } from '../../test/builders/buildChild';
 import { buildFeedLog } from '../../test/builders/buildFeedLog';
 import { buildSleepLog } from '../../test/builders/buildSleepLog';
-import { createTestDatabase } from '../../test/createTestDatabase';
+import { createTestDatabase } from '../../test/helpers/createTestDatabase';
 import { createChildSchema } from '../domain/childSchema';
 import { noteSchema } from '../domain/fieldSchemas';
 import { upsertCheckupRecord } from './checkupRecordRepository';

@@ -25,7 +25,7 @@ describe('isDoneDateAmbiguous', () => {
   const DONE_VISIT = { 'visit-6-weeks': { doneDate: '2026-12-11' } };
 
   it.each([
-    ['a leftover dose', 'rotavirus-1', DONE_VISIT],
+    ['an outstanding dose', 'rotavirus-1', DONE_VISIT],
     ['a check-up without an appointment', 'visit-6-weeks', {}],
   ])('is true on a later day for %s', (description, checkupId, fieldsById) => {
     const { visit, item } = buildVisitItem(checkupId, fieldsById);

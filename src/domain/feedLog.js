@@ -16,7 +16,8 @@ export function getFeedType(kind) {
   return BREAST_KINDS.includes(kind) ? 'breast' : kind;
 }
 
-export function isForgottenFeedTimer({ start, isRunning }, now) {
+/** A timer is stale once it has run longer than a feed can last, so its end is unknown. */
+export function isStaleFeedTimer({ start, isRunning }, now) {
   return isRunning && now - start > DURATION_RANGE_MIN.max * MS_PER_MINUTE;
 }
 

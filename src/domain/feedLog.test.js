@@ -4,7 +4,7 @@ import {
   decrementQuantity,
   finishFeed,
   incrementQuantity,
-  isForgottenFeedTimer,
+  isStaleFeedTimer,
   listAmountPresets,
   suggestBreastKind,
 } from './feedLog';
@@ -23,8 +23,8 @@ it.each([
 it.each([
   ['16:00:00', false],
   ['16:00:01', true],
-])('at %s, a timer from 12:00 counts as forgotten: %s', (time, expected) => {
-  expect(isForgottenFeedTimer(RUNNING_LOG, Date.parse(`2027-01-08T${time}`))).toBe(expected);
+])('at %s, a timer from 12:00 is stale: %s', (time, expected) => {
+  expect(isStaleFeedTimer(RUNNING_LOG, Date.parse(`2027-01-08T${time}`))).toBe(expected);
 });
 
 it.each([

@@ -6,7 +6,7 @@ import {
   AMOUNT_RANGE_ML,
   DURATION_RANGE_MIN,
   getFeedType,
-  isForgottenFeedTimer,
+  isStaleFeedTimer,
   suggestBreastKind,
 } from './feedLog';
 import { noteSchema } from './fieldSchemas';
@@ -27,7 +27,7 @@ export function getNewFeedFormValues({ childId, kind, status, now }) {
   };
 }
 
-/** A forgotten timer opens stopped, with a blank duration. */
+/** A stale timer opens stopped, with a blank duration. */
 export function getStoredFeedFormValues(storedLog, now) {
   const { id, childId, kind, start, durationMin, amountMl, note } = storedLog;
   const type = getFeedType(kind);
@@ -39,7 +39,7 @@ export function getStoredFeedFormValues(storedLog, now) {
     start,
     durationText: String(durationMin ?? ''),
     amountText: String(amountMl ?? ''),
-    isRunning: storedLog.isRunning && !isForgottenFeedTimer(storedLog, now),
+    isRunning: storedLog.isRunning && !isStaleFeedTimer(storedLog, now),
     note: note ?? '',
   };
 }
@@ -86,7 +86,7 @@ export function createFeedSchema({ children, runningLogs, storedLog, now }) {
     start: createStartSchema({ children, storedLog, now }).test(
       'maxElapsed',
       'food.errors.timerTooLong',
-      (start, { parent }) => !isForgottenFeedTimer(parent, now),
+      (start, { parent }) => !isStaleFeedTimer(parent, now),
     ),
     note: noteSchema,
   });

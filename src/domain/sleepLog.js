@@ -9,7 +9,8 @@ export const MAX_SLEEP_MS = 24 * MS_PER_HOUR;
 const DAYTIME_START_HOUR = 7;
 const DAYTIME_END_HOUR = 18;
 
-export function isForgottenSleepTimer({ start, end }, now) {
+/** A timer is stale once it has run longer than a sleep can last, so its end is unknown. */
+export function isStaleSleepTimer({ start, end }, now) {
   return !end && now - start > MAX_SLEEP_MS;
 }
 
@@ -26,12 +27,12 @@ export function isDaytimeSleep({ start }) {
 
 /**
  * Returns the `{ start, end }` that counts as sleep; a running timer counts up to `now`.
- * Returns null for a forgotten timer, whose end is unknown, and for one that starts after `now`.
+ * Returns null for a stale timer, whose end is unknown, and for one that starts after `now`.
  */
 export function getSleepInterval(sleepLog, now) {
   const { start } = sleepLog;
   const end = sleepLog.end ?? now;
-  return end > start && !isForgottenSleepTimer(sleepLog, now) ? { start, end } : null;
+  return end > start && !isStaleSleepTimer(sleepLog, now) ? { start, end } : null;
 }
 
 /** Returns the first other item of `sleepLogs` that shares time with `sleepLog`, if any. */

@@ -5,13 +5,13 @@ import { trimToNull } from '../utils/text';
 import { noteSchema } from './fieldSchemas';
 import { createStartSchema, createTimerStateSchema, isInFuture } from './logFieldSchemas';
 import { floorToMinute } from './logTime';
-import { finishSleep, isForgottenSleepTimer, MAX_SLEEP_MS } from './sleepLog';
+import { finishSleep, isStaleSleepTimer, MAX_SLEEP_MS } from './sleepLog';
 
 const DEFAULT_SLEEP_MS = MS_PER_HOUR;
 
 /**
  * `storedLog` is null for a new sleep. While `isRunning` is true, `end` is ignored.
- * A forgotten timer opens stopped at `now`, which is invalid until the user corrects it.
+ * A stale timer opens stopped at `now`, which is invalid until the user corrects it.
  */
 export function getSleepFormValues({ childId, storedLog, now }) {
   const end = floorToMinute(now);
@@ -21,7 +21,7 @@ export function getSleepFormValues({ childId, storedLog, now }) {
   return {
     ...storedLog,
     end: storedLog.end ?? end,
-    isRunning: storedLog.end === null && !isForgottenSleepTimer(storedLog, now),
+    isRunning: storedLog.end === null && !isStaleSleepTimer(storedLog, now),
     note: storedLog.note ?? '',
   };
 }

@@ -46,7 +46,7 @@ export function exceedsAgeLimit(item, today) {
   return isOpen(item) && (isAfterLastDate(item, today) || isAfterLastDate(item, item.date));
 }
 
-/** A leftover dose can take an appointment until its last date. A stored one stays editable. */
+/** An outstanding dose can take an appointment until its last date. A stored one stays editable. */
 export function canEditDoseAppointment(visit, dose, today) {
   const canAdd = !isOpen(visit) && !isAfterLastDate(dose, today);
   return isOpen(dose) && (dose.appointmentAt !== null || canAdd);
@@ -57,7 +57,7 @@ export function listBookableDoses(visit, today) {
 }
 
 /** Returns the open dose that an appointment for `item` on `date` would be too late for, or null. */
-export function findDoseBookedTooLate(visit, item, date) {
+export function findDoseExceedingAgeLimit(visit, item, date) {
   const coveredDoses =
     item.kind === 'checkup' ? visit.doses.filter((dose) => dose.appointmentAt === null) : [item];
   return coveredDoses.find((dose) => isOpen(dose) && isAfterLastDate(dose, date)) ?? null;

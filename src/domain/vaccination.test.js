@@ -3,7 +3,7 @@ import { buildVisitItem } from '../../test/builders/buildVisit';
 import {
   canEditDoseAppointment,
   exceedsAgeLimit,
-  findDoseBookedTooLate,
+  findDoseExceedingAgeLimit,
   getVaccinationGuidance,
   isInfantFeverAge,
   listVaccinationNotes,
@@ -35,14 +35,14 @@ describe('exceedsAgeLimit', () => {
   });
 });
 
-describe('findDoseBookedTooLate', () => {
+describe('findDoseExceedingAgeLimit', () => {
   it.each([
     ['2027-02-19', undefined],
     ['2027-02-20', 'rotavirus-2'],
   ])('for the 3-month visit on %s finds %s', (date, expectedId) => {
     const { visit, item } = buildVisitItem('visit-3-months');
 
-    expect(findDoseBookedTooLate(visit, item, date)?.id).toBe(expectedId);
+    expect(findDoseExceedingAgeLimit(visit, item, date)?.id).toBe(expectedId);
   });
 
   it('ignores a dose that has its own appointment when the visit moves', () => {
@@ -50,7 +50,7 @@ describe('findDoseBookedTooLate', () => {
       'rotavirus-2': { appointmentAt: '2027-02-01T10:00' },
     });
 
-    expect(findDoseBookedTooLate(visit, item, '2027-03-01')).toBeNull();
+    expect(findDoseExceedingAgeLimit(visit, item, '2027-03-01')).toBeNull();
   });
 });
 

@@ -5,7 +5,7 @@ const RECENT_VISIT_DAYS = 30;
 const UPCOMING_VISIT_DAYS = 7;
 
 /** Returns the doses that are still open although the check-up is done or skipped. */
-export function listLeftoverDoses(visit) {
+export function listOutstandingDoses(visit) {
   return isOpen(visit) ? [] : visit.doses.filter(isOpen);
 }
 
@@ -13,8 +13,8 @@ function getSectionName(visit, today) {
   if (visit.date > today) {
     return 'later';
   }
-  if (listLeftoverDoses(visit).length > 0) {
-    return 'withLeftoverDoses';
+  if (listOutstandingDoses(visit).length > 0) {
+    return 'withOutstandingDoses';
   }
   if (isOpen(visit) && visit.date >= addCalendarDays(today, -RECENT_VISIT_DAYS)) {
     return 'recent';
@@ -25,7 +25,7 @@ function getSectionName(visit, today) {
 /** Puts each visit in exactly one section. `next` is a visit or null; the others are lists by date. */
 export function groupVisits(visits, today) {
   const next = findNextVisit(visits, today);
-  const sections = { recent: [], withLeftoverDoses: [], doneToday: [], earlier: [], later: [] };
+  const sections = { recent: [], withOutstandingDoses: [], doneToday: [], earlier: [], later: [] };
   for (const visit of sortByDate(visits)) {
     if (visit !== next) {
       sections[getSectionName(visit, today)].push(visit);
@@ -39,11 +39,12 @@ export function groupVisits(visits, today) {
  * its computed date, so its questions stay until it is marked or the next visit is booked.
  */
 export function findVisitToPrepare({ recent, next }) {
-  const isAwaited = (visit) => visit.appointmentAt === null && visit.questionsText !== null;
+  const hasPendingQuestions = (visit) =>
+    visit.appointmentAt === null && visit.questionsText !== null;
   if (next?.appointmentAt) {
     return next;
   }
-  return recent.findLast(isAwaited) ?? next;
+  return recent.findLast(hasPendingQuestions) ?? next;
 }
 
 /** Returns the first pending attendance from `today` to 7 days ahead, or null. */

@@ -46,7 +46,7 @@ describe('groupVisits', () => {
         '2028-02-01',
       );
 
-      expect(sectionNames).toEqual(['withLeftoverDoses']);
+      expect(sectionNames).toEqual(['withOutstandingDoses']);
     },
   );
 

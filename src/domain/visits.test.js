@@ -118,7 +118,7 @@ describe('listPendingAttendances', () => {
     },
   );
 
-  it('lists a leftover dose that has its own appointment', () => {
+  it('lists an outstanding dose that has its own appointment', () => {
     const attendances = listThreeMonthAttendances({
       'visit-3-months': { doneDate: '2027-01-29' },
       'six-in-one-1': { appointmentAt: '2027-02-05T09:00' },

@@ -15,7 +15,7 @@ const NEW_CHILD = {
 /** Those that differ most from the default blue come first. */
 const SUGGESTED_COLORS = ['green', 'yellow', 'pink', 'purple', 'blue'];
 
-/** Siblings can share an initial, and then only the colour tells their avatars apart. */
+/** Siblings can share an initial, and then only the colour distinguishes their avatars. */
 function suggestColor(siblings) {
   if (siblings.length === 0) {
     return null;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ROUTES } from '../constants/routes';
 import { useServices } from '../context/ServicesContext';
-import { finishFeed, isForgottenFeedTimer } from '../domain/feedLog';
+import { finishFeed, isStaleFeedTimer } from '../domain/feedLog';
 import { formatDuration } from '../i18n/formatDuration';
 import { formatFeedQuantities } from '../i18n/formatLog';
 import { useChangeFeedLogMutation } from '../store/feedEndpoints';
@@ -48,7 +48,7 @@ export function useFeedActions(child) {
 
   function stopTimer(runningLog) {
     const now = Date.now();
-    if (isForgottenFeedTimer(runningLog, now)) {
+    if (isStaleFeedTimer(runningLog, now)) {
       openForm({ feedLogId: runningLog.id });
       return;
     }

@@ -12,7 +12,7 @@ const SCROLL_EVENT_INTERVAL_MS = 16;
 export function useFocusedInputScroll(contentRef, scrollToOffset) {
   const trackedRef = useRef({ inputRef: null, scrollOffset: 0, viewportHeight: Infinity });
 
-  const revealInput = useCallback(() => {
+  const scrollInputIntoView = useCallback(() => {
     const { inputRef, scrollOffset, viewportHeight } = trackedRef.current;
     inputRef?.current?.measureLayout(contentRef.current, (left, top, width, height) => {
       const minScrollOffset = top + height + SPACING.lg - viewportHeight;
@@ -24,16 +24,16 @@ export function useFocusedInputScroll(contentRef, scrollToOffset) {
 
   // iOS clamps the offset to the ScrollView's old height until the keyboard's animation has ended.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', revealInput);
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollInputIntoView);
     return () => subscription.remove();
-  }, [revealInput]);
+  }, [scrollInputIntoView]);
 
   const trackFocusedInput = useCallback(
     (inputRef) => {
       trackedRef.current.inputRef = inputRef;
-      revealInput();
+      scrollInputIntoView();
     },
-    [revealInput],
+    [scrollInputIntoView],
   );
 
   const scrollViewProps = {
@@ -43,7 +43,7 @@ export function useFocusedInputScroll(contentRef, scrollToOffset) {
     },
     onLayout({ nativeEvent }) {
       trackedRef.current.viewportHeight = nativeEvent.layout.height;
-      revealInput();
+      scrollInputIntoView();
     },
   };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../constants/routes';
 import { useServices } from '../context/ServicesContext';
 import { countMinutesBetween } from '../domain/logTime';
-import { finishSleep, isForgottenSleepTimer } from '../domain/sleepLog';
+import { finishSleep, isStaleSleepTimer } from '../domain/sleepLog';
 import { formatTime } from '../i18n/formatDate';
 import { formatDuration } from '../i18n/formatDuration';
 import { useChangeSleepLogMutation } from '../store/sleepEndpoints';
@@ -31,7 +31,7 @@ export function useSleepActions(child) {
 
   function stopTimer(runningLog) {
     const now = Date.now();
-    if (isForgottenSleepTimer(runningLog, now)) {
+    if (isStaleSleepTimer(runningLog, now)) {
       openForm({ sleepLogId: runningLog.id });
       return;
     }

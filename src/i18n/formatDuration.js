@@ -18,7 +18,7 @@ export function formatDuration(totalMinutes, { isCompact = false } = {}) {
 export function formatDurationFigure(minutes) {
   return {
     value: formatDuration(minutes, { isCompact: true }),
-    spokenValue: formatDuration(minutes),
+    accessibleValue: formatDuration(minutes),
   };
 }
 

@@ -1,6 +1,6 @@
-import { isForgottenFeedTimer } from '../domain/feedLog';
+import { isStaleFeedTimer } from '../domain/feedLog';
 import { getElapsedMinutes } from '../domain/logTime';
-import { isForgottenSleepTimer } from '../domain/sleepLog';
+import { isStaleSleepTimer } from '../domain/sleepLog';
 import { joinWithDot } from '../utils/text';
 import { formatTime } from './formatDate';
 import { formatDuration } from './formatDuration';
@@ -11,10 +11,10 @@ export function formatSleepRange({ start, end }) {
   return `${formatTime(start)} – ${end ? formatTime(end) : i18n.t('sleep.untilNow')}`;
 }
 
-/** "Asleep since 11:12", or a question once the timer counts as forgotten. */
+/** "Asleep since 11:12", or a question once the timer is stale. */
 export function formatRunningSleep(sleepLog, now) {
-  return isForgottenSleepTimer(sleepLog, now)
-    ? i18n.t('log.timerForgotten')
+  return isStaleSleepTimer(sleepLog, now)
+    ? i18n.t('log.staleTimer')
     : i18n.t('sleep.since', { time: formatTime(sleepLog.start) });
 }
 
@@ -46,11 +46,11 @@ export function formatLastFeed(feedLog, now) {
   ]);
 }
 
-/** "Left since 03:12", or a question once the timer counts as forgotten. */
+/** "Left since 03:12", or a question once the timer is stale. */
 export function formatRunningFeed(feedLog, now) {
   const side = i18n.t(`food.shortKinds.${feedLog.kind}`);
-  return isForgottenFeedTimer(feedLog, now)
-    ? i18n.t('log.timerForgotten')
+  return isStaleFeedTimer(feedLog, now)
+    ? i18n.t('log.staleTimer')
     : i18n.t('food.since', { side, time: formatTime(feedLog.start) });
 }
 

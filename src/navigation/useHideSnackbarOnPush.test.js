@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderLogApp } from '../../test/renderLogApp';
+import { renderLogApp } from '../../test/drivers/logDriver';
 import { pressButton, typeText } from '../../test/userActions';
 
 beforeEach(() => renderLogApp());

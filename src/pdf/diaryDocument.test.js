@@ -1,6 +1,6 @@
 import { buildChild } from '../../test/builders/buildChild';
 import { buildDiaryEntry } from '../../test/builders/buildDiaryEntry';
-import { getDocumentText, listSectionHeadings } from '../../test/readDocument';
+import { getDocumentText, listSectionHeadings } from '../../test/helpers/readDocument';
 import { i18n } from '../i18n/i18n';
 import { createDiaryDocument } from './diaryDocument';
 

@@ -1,8 +1,11 @@
 import { clsx } from 'clsx';
 
 import { MILESTONE_APPEARANCE } from '../constants/milestoneAppearance';
-import { formatEntryDateAndAge, formatEntryMilestone } from '../i18n/formatEntryDetails';
-import { formatEntryTitle } from '../i18n/formatEntryTitle';
+import {
+  formatEntryDateAndAge,
+  formatEntryMilestone,
+  formatEntryTitle,
+} from '../i18n/formatDiaryEntry';
 import { i18n } from '../i18n/i18n';
 import { estimateLineCount } from './estimateLineCount';
 import { html, renderParagraphs, renderUserText } from './html';

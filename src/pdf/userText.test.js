@@ -5,7 +5,7 @@ import { buildChild } from '../../test/builders/buildChild';
 import { buildDiaryEntry } from '../../test/builders/buildDiaryEntry';
 import { buildGrowthEntry } from '../../test/builders/buildGrowthEntry';
 import { buildSummaryRecords } from '../../test/builders/buildSummaryRecords';
-import { getDocumentText } from '../../test/readDocument';
+import { getDocumentText } from '../../test/helpers/readDocument';
 import { buildVisitSummary } from '../domain/visitSummary';
 import { countCodePoints } from '../utils/text';
 import { createDiaryDocument } from './diaryDocument';

@@ -4,7 +4,7 @@ import { buildFeedLog } from '../../test/builders/buildFeedLog';
 import { buildGrowthEntry } from '../../test/builders/buildGrowthEntry';
 import { buildSleepLog } from '../../test/builders/buildSleepLog';
 import { buildSummaryRecords } from '../../test/builders/buildSummaryRecords';
-import { getDocumentText, listSectionHeadings } from '../../test/readDocument';
+import { getDocumentText, listSectionHeadings } from '../../test/helpers/readDocument';
 import milestones from '../data/milestones.json';
 import { buildVisitSummary } from '../domain/visitSummary';
 import { createVisitSummaryDocument } from './visitSummaryDocument';

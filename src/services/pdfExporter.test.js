@@ -3,7 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { createFakeFile } from '../../test/fakeFile';
+import { createFakeFile } from '../../test/helpers/createFakeFile';
 import { createPdfExporter } from './pdfExporter';
 
 jest.mock('expo-print');

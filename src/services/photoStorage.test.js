@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-import { createFakeFile } from '../../test/fakeFile';
+import { createFakeFile } from '../../test/helpers/createFakeFile';
 import { encodeJpeg } from './encodeJpeg';
 import { createPhotoStorage } from './photoStorage';
 

@@ -1,6 +1,6 @@
 import { buildChild } from '../../test/builders/buildChild';
 import { buildSleepLog } from '../../test/builders/buildSleepLog';
-import { createTestDatabase } from '../../test/createTestDatabase';
+import { createTestDatabase } from '../../test/helpers/createTestDatabase';
 import { deleteSleepLog, getSleepLog, upsertSleepLog } from '../database/sleepLogRepository';
 import { applyLogChange } from './applyLogChange';
 

@@ -1,5 +1,5 @@
 import { getDiaryDraft, listDiaryDrafts } from '../database/diaryDraftRepository';
-import { getDiaryEntry, listDiaryEntries } from '../database/diaryEntryRepository';
+import { getDiaryEntry, getDiaryOutline, listDiaryEntries } from '../database/diaryEntryRepository';
 import { api, createQueryFn } from './api';
 import { deleteEntry, discardDraft, saveDraft, saveEntry } from './diaryTransactions';
 import { KEYSET_PAGING, PAGE_SIZE } from './paging';
@@ -17,6 +17,11 @@ const diaryApi = api.injectEndpoints({
     getDiaryEntry: build.query({
       queryFn: createQueryFn((entryId, { database }) => getDiaryEntry(database, entryId)),
       providesTags: ['DiaryEntry'],
+    }),
+    getDiaryOutline: build.query({
+      queryFn: createQueryFn((childId, { database }) => getDiaryOutline(database, childId)),
+      providesTags: ['DiaryEntry'],
+      keepUnusedDataFor: 0,
     }),
     getDiaryDrafts: build.query({
       queryFn: createQueryFn((_, { database }) => listDiaryDrafts(database)),
@@ -52,6 +57,7 @@ const diaryApi = api.injectEndpoints({
 export const {
   useGetDiaryEntriesInfiniteQuery,
   useGetDiaryEntryQuery,
+  useGetDiaryOutlineQuery,
   useGetDiaryDraftsQuery,
   useGetDiaryFormDataQuery,
   useSaveDiaryEntryMutation,

@@ -1,7 +1,7 @@
 import { buildChild } from '../../test/builders/buildChild';
 import { buildDiaryEntry, buildDiaryPhoto } from '../../test/builders/buildDiaryEntry';
 import { createTestServices } from '../../test/createTestServices';
-import { seedDiaryEntries, writePhotoFiles } from '../../test/seedDiaryEntries';
+import { seedDiaryEntries, writePhotoFiles } from '../../test/seeds/seedDiaryEntries';
 import { upsertChild } from '../database/childRepository';
 import { connectDatabase } from '../database/connectDatabase';
 import { getDiaryDraft } from '../database/diaryDraftRepository';

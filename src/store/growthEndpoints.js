@@ -6,7 +6,7 @@ import {
   listGrowthEntries,
   listGrowthEntryPage,
   upsertGrowthEntry,
-} from '../database/growthRepository';
+} from '../database/growthEntryRepository';
 import { api, createQueryFn } from './api';
 import { KEYSET_PAGING, PAGE_SIZE } from './paging';
 

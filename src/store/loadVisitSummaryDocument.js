@@ -1,6 +1,6 @@
 import { listCheckupRecords } from '../database/checkupRecordRepository';
 import { listFeedLogsInRange } from '../database/feedLogRepository';
-import { listGrowthEntries } from '../database/growthRepository';
+import { listGrowthEntries } from '../database/growthEntryRepository';
 import { listSkillObservations } from '../database/skillObservationRepository';
 import { listSleepLogsInRange } from '../database/sleepLogRepository';
 import { buildVisitSummary } from '../domain/visitSummary';

@@ -1,5 +1,5 @@
 import { buildChild } from '../../test/builders/buildChild';
-import { createTestDatabase } from '../../test/createTestDatabase';
+import { createTestDatabase } from '../../test/helpers/createTestDatabase';
 import { listCelebratedMilestoneIds } from '../database/milestoneStatusRepository';
 import { saveChild } from './saveChild';
 

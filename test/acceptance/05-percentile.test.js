@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildChild } from '../builders/buildChild';
-import { getSelectedMeasurement, openGrowthLog } from '../growthActions';
+import { getSelectedMeasurement, renderGrowthLog } from '../drivers/growthDriver';
 import { pressButton, typeText } from '../userActions';
 
 beforeEach(async () => {
-  await openGrowthLog({ children: [buildChild({ sex: 'girl', birthDate: '2027-01-08' })] });
+  await renderGrowthLog({ children: [buildChild({ sex: 'girl', birthDate: '2027-01-08' })] });
   await pressButton('Add measurement');
   await typeText('Weight (kg or g)', '3.2');
   await pressButton('Save measurement');

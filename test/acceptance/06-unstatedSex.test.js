@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildChild } from '../builders/buildChild';
 import { buildGrowthEntry } from '../builders/buildGrowthEntry';
-import { openGrowthChart } from '../growthActions';
+import { renderGrowthChart } from '../drivers/growthDriver';
 
 beforeEach(async () => {
-  await openGrowthChart({
+  await renderGrowthChart({
     children: [buildChild({ sex: 'unstated' })],
     entries: [buildGrowthEntry()],
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderLogApp } from '../renderLogApp';
+import { renderLogApp } from '../drivers/logDriver';
 import { pickDate, pickTime, pressButton } from '../userActions';
 
 const ERROR_MESSAGE = 'Choose a wake-up time after the sleep began.';

@@ -5,7 +5,7 @@ import {
   deleteOpenEntry,
   listSavedEntries,
   renderNewEntryForm,
-} from '../diaryActions';
+} from '../drivers/diaryDriver';
 import { pressButton, typeText } from '../userActions';
 
 async function createEntryWithTwoPhotos() {

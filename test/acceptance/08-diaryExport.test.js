@@ -1,6 +1,6 @@
 import { buildDiaryEntry } from '../builders/buildDiaryEntry';
-import { getDocumentText } from '../readDocument';
-import { getPreviewHtml, renderDiaryExport } from '../renderDiaryExport';
+import { getPreviewHtml, renderDiaryExport } from '../drivers/pdfDriver';
+import { getDocumentText } from '../helpers/readDocument';
 import { pressButton } from '../userActions';
 
 it('opens a preview that shows the one entry of the range', async () => {

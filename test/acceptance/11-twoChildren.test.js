@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildChild, buildSibling } from '../builders/buildChild';
 import { renderApp } from '../renderApp';
-import { seedChildRecords } from '../seedChildRecords';
+import { seedFamilyRecords } from '../seeds/seedChildRecords';
 import { pressTab, switchChild } from '../userActions';
 
 describe.each([
@@ -22,10 +22,7 @@ describe.each([
   beforeEach(async () => {
     await renderApp({
       children: [buildChild(), buildSibling()],
-      async seed(storage) {
-        await seedChildRecords(storage, buildChild(), { weightKg: 5.35 });
-        await seedChildRecords(storage, buildSibling(), { weightKg: 14.85 });
-      },
+      seed: seedFamilyRecords,
     });
     for (const tabName of tabNames) {
       await pressTab(tabName);

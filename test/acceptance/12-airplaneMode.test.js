@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { logError } from '../../src/utils/logError';
 import { buildChild } from '../builders/buildChild';
 import { renderApp } from '../renderApp';
-import { seedChildRecords } from '../seedChildRecords';
+import { seedChildRecords } from '../seeds/seedChildRecords';
 import { pressTab } from '../userActions';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket'];

@@ -5,8 +5,8 @@ import { saveEntry } from '../../src/store/diaryTransactions';
 import { loadStore } from '../../src/store/loadStore';
 import { saveChild } from '../../src/store/saveChild';
 import { buildChild, buildSibling } from '../builders/buildChild';
-import { readAllTables } from '../readAllTables';
-import { seedChildRecords } from '../seedChildRecords';
+import { readAllTables } from '../helpers/readAllTables';
+import { seedChildRecords } from '../seeds/seedChildRecords';
 import { listStatesAfterKill } from './listStatesAfterKill';
 
 const INITIAL_STATE = {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderLogApp } from '../renderLogApp';
+import { renderLogApp } from '../drivers/logDriver';
 
 async function resumeInNewYork({ resumeApp }) {
   setTimeZone('America/New_York');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderLogApp } from '../renderLogApp';
+import { renderLogApp } from '../drivers/logDriver';
 import { pickDate, pressButton, pressTab, typeText } from '../userActions';
 
 const RUNNING_SLEEP = { start: '2027-01-08T11:30' };

@@ -1,14 +1,14 @@
 import { test } from '../browser/fixtures';
 
 /** Runs in the page, where expo-sqlite sends every statement to a worker. */
-function breakDatabase() {
+function simulateDatabaseFailure() {
   Worker.prototype.postMessage = () => {
     throw new Error('Simulated failure');
   };
 }
 
 test('startup failure', async ({ app, page, captureScreen }) => {
-  await page.addInitScript(breakDatabase);
+  await page.addInitScript(simulateDatabaseFailure);
   await app.openEmpty();
   await captureScreen('failure-startup');
 });
@@ -18,7 +18,7 @@ test('failed save and failed read', async ({ app, page, captureScreen }) => {
   await app.pressTab(app.t('tabs.log'));
   await app.pressButton(app.t('sleep.add'));
   await page.getByRole('button', { name: app.t('sleep.save') }).waitFor();
-  await page.evaluate(breakDatabase);
+  await page.evaluate(simulateDatabaseFailure);
 
   await app.pressButton(app.t('sleep.save'));
   await captureScreen('failure-save');

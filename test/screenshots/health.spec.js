@@ -48,7 +48,7 @@ test('visit that is due today', async ({ app, captureScreen }) => {
   await captureScreen('health-today-done');
 });
 
-test('recent visit and leftover dose', async ({ app, captureScreen }) => {
+test('recent visit and outstanding dose', async ({ app, captureScreen }) => {
   await openWithoutRecords(app, '2026-10-30');
   await captureScreen('health-recent');
   await app.pressButton(getLabel(app, 'visit-6-weeks'));

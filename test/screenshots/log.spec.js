@@ -54,7 +54,7 @@ test('food list and form', async ({ app, captureScreen }) => {
   await captureScreen('feed-form-invalid');
 });
 
-test('running and forgotten timers', async ({ app, captureScreen }) => {
+test('running and stale timers', async ({ app, captureScreen }) => {
   await app.openDemo();
   await app.pressButton(app.t('food.openSheet'));
   await captureScreen('home-feed-sheet');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
 import { getExcerpt } from '../../domain/diarySearch';
 import { formatFullDate } from '../../i18n/formatDate';
-import { formatEntryPhotoCount } from '../../i18n/formatEntryDetails';
+import { formatEntryPhotoCount } from '../../i18n/formatDiaryEntry';
 import { joinWithDot } from '../../utils/text';
 import { AppText } from '../AppText';
 import { ListCard } from '../ListCard';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ROUTES } from '../../constants/routes';
 import { useShowSnackbar } from '../../context/SnackbarContext';
-import { formatEntryTitle } from '../../i18n/formatEntryTitle';
+import { formatEntryTitle } from '../../i18n/formatDiaryEntry';
 import { useDeleteDiaryEntryMutation } from '../../store/diaryEndpoints';
 import { IconButton } from '../IconButton';
 import { ConfirmDialog } from '../overlay/ConfirmDialog';

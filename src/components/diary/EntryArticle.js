@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
-import { formatEntryTitle } from '../../i18n/formatEntryTitle';
+import { formatEntryTitle } from '../../i18n/formatDiaryEntry';
 import { clampNumber } from '../../utils/clampNumber';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

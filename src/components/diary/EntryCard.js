@@ -8,8 +8,8 @@ import {
   formatEntryDateAndAge,
   formatEntryMilestone,
   formatEntryPhotoCount,
-} from '../../i18n/formatEntryDetails';
-import { formatEntryTitle } from '../../i18n/formatEntryTitle';
+  formatEntryTitle,
+} from '../../i18n/formatDiaryEntry';
 import { joinWithComma } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MILESTONE_APPEARANCE } from '../../constants/milestoneAppearance';
 import { SPACING } from '../../constants/theme';
-import { formatEntryDateAndAge, formatEntryMilestone } from '../../i18n/formatEntryDetails';
+import { formatEntryDateAndAge, formatEntryMilestone } from '../../i18n/formatDiaryEntry';
 import { AppText } from '../AppText';
 import { Tag } from '../Tag';
 

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ROUTES } from '../../constants/routes';
-import { formatEntryDateAndAge } from '../../i18n/formatEntryDetails';
-import { formatEntryTitle } from '../../i18n/formatEntryTitle';
+import { formatEntryDateAndAge, formatEntryTitle } from '../../i18n/formatDiaryEntry';
 import { useGetDiaryEntriesInfiniteQuery } from '../../store/diaryEndpoints';
 import { Button } from '../Button';
 import { ErrorState } from '../ErrorState';

@@ -5,7 +5,7 @@ import { MILESTONE_APPEARANCE } from '../../constants/milestoneAppearance';
 import { buildTimeline } from '../../domain/timeline';
 import { useToday } from '../../hooks/useToday';
 import { formatDateRange } from '../../i18n/formatDate';
-import { formatEntryMilestone } from '../../i18n/formatEntryDetails';
+import { formatEntryMilestone } from '../../i18n/formatDiaryEntry';
 import { localizeText } from '../../i18n/i18n';
 import { joinWithDot } from '../../utils/text';
 import { FormField } from '../form/FormField';

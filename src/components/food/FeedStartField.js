@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { inferCorrectedInstant, inferRecentInstant } from '../../domain/dateInference';
+import { useSetFormValues } from '../../hooks/useSetFormValues';
 import { InstantField } from '../log/InstantField';
-import { useSetFormValues } from '../log/useSetFormValues';
 
 /** The start of a feed. Until the user picks a date, it is inferred from the picked time. */
 export function FeedStartField({ child, values }) {

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useFieldStyle } from '../../hooks/useFieldStyle';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
-import { useFieldStyle } from './useFieldStyle';
 
 /** Looks like a field and opens a picker. `placeholder` shows while `text` is empty. */
 export function PickerButton({ label, icon, text, placeholder, hasError, onPress }) {

@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../constants/theme';
 import { TrackFocusedInputContext } from '../../context/ScrollContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useFieldStyle } from './useFieldStyle';
+import { useFieldStyle } from '../../hooks/useFieldStyle';
 
 /** About this share of the window is left above the keyboard. Longer text scrolls in the input. */
 const MAX_HEIGHT_RATIO = 1 / 3;

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { MEASURES } from '../../domain/growthMeasures';
+import { useGrowthChartState } from '../../hooks/useGrowthChartState';
 import { useToday } from '../../hooks/useToday';
 import { formatMeasureName } from '../../i18n/formatGrowth';
 import { Footnote } from '../Footnote';
@@ -14,7 +15,6 @@ import { SegmentedCard } from '../SegmentedCard';
 import { GrowthChartCard } from './GrowthChartCard';
 import { GrowthChartNotes } from './GrowthChartNotes';
 import { MeasurementRow } from './MeasurementRow';
-import { useGrowthChartState } from './useGrowthChartState';
 
 /** The chart, above a list of the same measurements that is its text equivalent. */
 export function GrowthChartList({ child, entries, initialMeasure, initialEntryId }) {

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 
 import { buildChild, buildSibling } from '../../../test/builders/buildChild';
 import { buildGrowthEntries, buildGrowthEntry } from '../../../test/builders/buildGrowthEntry';
-import { getSelectedMeasurement, openGrowthLog } from '../../../test/growthActions';
+import { getSelectedMeasurement, renderGrowthLog } from '../../../test/drivers/growthDriver';
 import {
   pressButton,
   pressTab,
@@ -11,10 +11,10 @@ import {
   typeText,
   waitForIdle,
 } from '../../../test/userActions';
-import { listGrowthEntries } from '../../database/growthRepository';
+import { listGrowthEntries } from '../../database/growthEntryRepository';
 
 it('shows the first measurement after saving it', async () => {
-  await openGrowthLog({ children: [buildChild({ sex: 'boy', birthDate: '2027-01-08' })] });
+  await renderGrowthLog({ children: [buildChild({ sex: 'boy', birthDate: '2027-01-08' })] });
   await pressButton('Add measurement');
   await typeText('Weight (kg or g)', '3 485');
   await pressButton('Save measurement');
@@ -28,7 +28,7 @@ it.each([
   [4.8, 'Weight, 4.8 kg, Percentile <0.1'],
   [14.8, 'Weight, 14.8 kg, Percentile >99.9, Check the measurement'],
 ])('labels %d kg for a boy on day 120 as "%s"', async (weightKg, name) => {
-  await openGrowthLog({
+  await renderGrowthLog({
     children: [buildChild({ sex: 'boy', birthDate: '2026-06-01' })],
     entries: [buildGrowthEntry({ date: '2026-09-29', weightKg })],
   });
@@ -41,13 +41,13 @@ it.each([
   [{ sex: 'unstated' }, /^The growth curves differ for girls and boys/],
   [{ birthDate: '2021-07-07' }, /^The WHO curves end at five years/],
 ])('explains the percentiles of a child with %j', async (overrides, expectedText) => {
-  await openGrowthLog({ children: [buildChild(overrides)], entries: [buildGrowthEntry()] });
+  await renderGrowthLog({ children: [buildChild(overrides)], entries: [buildGrowthEntry()] });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('loads one more page at the end of the list', async () => {
-  await openGrowthLog({ entries: buildGrowthEntries(Array(70).fill({})) });
+  await renderGrowthLog({ entries: buildGrowthEntries(Array(70).fill({})) });
 
   fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
   await waitForIdle();
@@ -64,7 +64,7 @@ describe('with entries for two children', () => {
   }
 
   beforeEach(async () => {
-    app = await openGrowthLog({
+    app = await renderGrowthLog({
       children: [buildChild(), buildSibling()],
       entries: buildGrowthEntries([
         { date: '2026-12-11', weightKg: 4.5, lengthCm: 55, headCm: 37.5 },

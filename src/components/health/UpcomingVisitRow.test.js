@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderHealthTab } from '../../../test/renderHealthTab';
+import { renderHealthTab } from '../../../test/drivers/healthDriver';
 import { pressButton, pressCheckbox, pressTab } from '../../../test/userActions';
 
 const queryVisitRow = () => screen.queryByRole('button', { name: /^3-month visit/ });
@@ -31,7 +31,7 @@ it('disappears when the check-up is ticked', async () => {
   expect(queryVisitRow()).toBeNull();
 });
 
-it('shows the appointment of a leftover dose', async () => {
+it('shows the appointment of an outstanding dose', async () => {
   await renderHealthTab({
     records: {
       'visit-6-weeks': { doneDate: '2026-12-11' },

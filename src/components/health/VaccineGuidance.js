@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { getVaccinationGuidance, getVaccine, listVaccinationNotes } from '../../domain/vaccination';
 import { isOpen } from '../../domain/visits';
 import { localizeText } from '../../i18n/i18n';
+import { AdviceCard } from '../AdviceCard';
 import { AppText } from '../AppText';
 import { BulletList } from '../BulletList';
 import { SectionCard } from '../SectionCard';
-import { AdviceCard } from '../timeline/AdviceCard';
 
 function TitledParagraph({ title, text }) {
   return (

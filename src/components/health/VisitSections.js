@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { findVisitToPrepare, groupVisits, listLeftoverDoses } from '../../domain/visitSections';
+import { findVisitToPrepare, groupVisits, listOutstandingDoses } from '../../domain/visitSections';
 import { useToday } from '../../hooks/useToday';
 import { listVisitFacts } from '../../i18n/formatVisit';
 import { joinWithDot } from '../../utils/text';
@@ -13,11 +13,11 @@ import { SectionHeading } from '../SectionHeading';
 import { DoneVisitCard } from './DoneVisitCard';
 import { EarlierVisits } from './EarlierVisits';
 import { IllnessNotice } from './IllnessNotice';
-import { LeftoverDosesCard } from './LeftoverDosesCard';
 import { NextVisitCard } from './NextVisitCard';
+import { OutstandingDosesCard } from './OutstandingDosesCard';
 import { ProgrammeNotes } from './ProgrammeNotes';
 import { RecentVisitCard } from './RecentVisitCard';
-import { RepeatTapGuard } from './RepeatTapGuard';
+import { RepeatedTapGuard } from './RepeatedTapGuard';
 import { SchoolBagIllustration } from './SchoolBagIllustration';
 import { QuestionsRow, VisitSummaryRow } from './VisitLinkRows';
 import { VisitRow } from './VisitRow';
@@ -26,17 +26,21 @@ import { VisitRow } from './VisitRow';
 export function VisitSections({ child, visits }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { recent, withLeftoverDoses, doneToday, next, earlier, later } = groupVisits(visits, today);
+  const { recent, withOutstandingDoses, doneToday, next, earlier, later } = groupVisits(
+    visits,
+    today,
+  );
   const visitToPrepare = findVisitToPrepare({ recent, next });
-  const removableRowCount = recent.length + withLeftoverDoses.flatMap(listLeftoverDoses).length;
+  const removableRowCount =
+    recent.length + withOutstandingDoses.flatMap(listOutstandingDoses).length;
 
   return (
-    <RepeatTapGuard layoutKey={removableRowCount} style={styles.column}>
+    <RepeatedTapGuard layoutKey={removableRowCount} style={styles.column}>
       {recent.map((visit) => (
         <RecentVisitCard key={visit.id} child={child} visit={visit} />
       ))}
-      {withLeftoverDoses.map((visit) => (
-        <LeftoverDosesCard key={visit.id} child={child} visit={visit} />
+      {withOutstandingDoses.map((visit) => (
+        <OutstandingDosesCard key={visit.id} child={child} visit={visit} />
       ))}
       {doneToday.map((visit) => (
         <DoneVisitCard key={visit.id} child={child} visit={visit} />
@@ -59,7 +63,7 @@ export function VisitSections({ child, visits }) {
       {later.length > 0 && <LaterVisits child={child} visits={later} />}
       <IllnessNotice child={child} />
       <ProgrammeNotes child={child} />
-    </RepeatTapGuard>
+    </RepeatedTapGuard>
   );
 }
 

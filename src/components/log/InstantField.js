@@ -5,6 +5,7 @@ import { SPACING } from '../../constants/theme';
 import { MS_PER_MINUTE } from '../../constants/time';
 import { getMinLogDate } from '../../domain/logFieldSchemas';
 import { floorToMinute } from '../../domain/logTime';
+import { useSetFormValues } from '../../hooks/useSetFormValues';
 import { useToday } from '../../hooks/useToday';
 import { formatTimeAgo } from '../../i18n/formatLog';
 import { getLatestDate, toCalendarDate } from '../../utils/calendarDate';
@@ -12,7 +13,6 @@ import { ChoiceButton } from '../ChoiceButton';
 import { ChoiceRow } from '../ChoiceRow';
 import { DateTimeInput } from '../form/DateTimeInput';
 import { FormField } from '../form/FormField';
-import { useSetFormValues } from './useSetFormValues';
 
 const SHORTCUT_OFFSETS_MIN = [0, 15, 30];
 

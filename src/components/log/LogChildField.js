@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChildren } from '../../hooks/useChildren';
+import { useSetFormValues } from '../../hooks/useSetFormValues';
 import { ChildOptionSheet } from '../children/ChildOptionSheet';
 import { FormField } from '../form/FormField';
 import { PickerButton } from '../form/PickerButton';
-import { useSetFormValues } from './useSetFormValues';
 
 /** Moves a stored log from `child` to a sibling. It is hidden if there is none. */
 export function LogChildField({ child }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSetFormValues } from '../../hooks/useSetFormValues';
 import { ChoiceGroup } from '../ChoiceGroup';
 import { FormField } from '../form/FormField';
-import { useSetFormValues } from './useSetFormValues';
 
 /**
  * Chooses whether the log is saved as a running timer or as finished. Changing to finished also

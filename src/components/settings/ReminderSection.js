@@ -8,8 +8,8 @@ import { IconBadge } from '../IconBadge';
 import { ListCard } from '../ListCard';
 import { ReminderPermissionNotice } from '../reminders/ReminderPermissionNotice';
 import { SectionHeading } from '../SectionHeading';
+import { SwitchRow } from '../SwitchRow';
 import { StepperRow } from './StepperRow';
-import { SwitchRow } from './SwitchRow';
 
 /** `enabledKey` and `leadDaysKey` name the two settings of one reminder type. */
 function ReminderTypeRows({ title, icon, accent, enabledKey, leadDaysKey }) {

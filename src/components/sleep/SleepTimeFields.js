@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { inferRecentInstant, inferSleepDates } from '../../domain/dateInference';
+import { useSetFormValues } from '../../hooks/useSetFormValues';
 import { InstantField } from '../log/InstantField';
-import { useSetFormValues } from '../log/useSetFormValues';
 
 /**
  * The start and end of a sleep. Picking only the two clock times is enough: dates that the user has

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { buildDiaryEntry, buildDiaryPhoto } from '../../../test/builders/buildDiaryEntry';
-import { deleteOpenEntry, listSavedEntries, renderEntry } from '../../../test/diaryActions';
+import { deleteOpenEntry, listSavedEntries, renderEntry } from '../../../test/drivers/diaryDriver';
 import { pressButton, pressTab, waitForIdle } from '../../../test/userActions';
 
 const ENTRY = buildDiaryEntry({ photos: ['a', 'b', 'c'].map((id) => buildDiaryPhoto({ id })) });

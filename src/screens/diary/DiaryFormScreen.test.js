@@ -7,7 +7,7 @@ import {
   renderEditForm,
   renderEntry,
   renderNewEntryForm,
-} from '../../../test/diaryActions';
+} from '../../../test/drivers/diaryDriver';
 import {
   advanceTime,
   pickDate,

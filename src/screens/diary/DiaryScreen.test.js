@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDiaryEntry, buildDiaryPhoto } from '../../../test/builders/buildDiaryEntry';
-import { listMountedPhotoPaths, renderDiary } from '../../../test/diaryActions';
+import { listMountedPhotoPaths, renderDiary } from '../../../test/drivers/diaryDriver';
 import { pressButton, switchChild, typeText, waitForIdle } from '../../../test/userActions';
 
 const SMILE_ENTRY = buildDiaryEntry({ milestoneId: 2 });

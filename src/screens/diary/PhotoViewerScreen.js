@@ -7,7 +7,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SystemBars } from '../../components/SystemBars';
 import { COLORS } from '../../constants/theme';
 import { ThemeContext, useTheme } from '../../context/ThemeContext';
-import { formatEntryTitle } from '../../i18n/formatEntryTitle';
+import { formatEntryTitle } from '../../i18n/formatDiaryEntry';
 import { useGetDiaryEntryQuery } from '../../store/diaryEndpoints';
 
 /** Uses the dark colours regardless of the theme setting. */

@@ -6,8 +6,8 @@ import {
   listSavedEntries,
   renderNewEntryForm,
   restartIntoDraft,
-} from '../../../test/diaryActions';
-import { suspendNextCall } from '../../../test/suspendNextCall';
+} from '../../../test/drivers/diaryDriver';
+import { suspendNextCall } from '../../../test/helpers/suspendNextCall';
 import { pressButton, pressTab, switchChild, typeText } from '../../../test/userActions';
 import { listDiaryDrafts } from '../../database/diaryDraftRepository';
 

@@ -6,7 +6,7 @@ import {
   renderDiary,
   renderEditForm,
   renderNewEntryForm,
-} from '../../../test/diaryActions';
+} from '../../../test/drivers/diaryDriver';
 import { pressButton, pressTab, tapReminder, typeText } from '../../../test/userActions';
 import { listDiaryDrafts } from '../../database/diaryDraftRepository';
 import { upsertSkillObservation } from '../../database/skillObservationRepository';

@@ -7,7 +7,7 @@ import {
   listSavedEntries,
   renderEditForm,
   renderNewEntryForm,
-} from '../../../test/diaryActions';
+} from '../../../test/drivers/diaryDriver';
 import { pressButton, typeText } from '../../../test/userActions';
 
 const ENTRY = buildDiaryEntry({ photos: ['a', 'b'].map((id) => buildDiaryPhoto({ id })) });

@@ -4,10 +4,10 @@ import { buildChild, buildSibling } from '../../../test/builders/buildChild';
 import { buildGrowthEntries, buildGrowthEntry } from '../../../test/builders/buildGrowthEntry';
 import {
   getSelectedMeasurement,
-  openGrowthChart,
-  openGrowthLog,
+  renderGrowthChart,
+  renderGrowthLog,
   tapChart,
-} from '../../../test/growthActions';
+} from '../../../test/drivers/growthDriver';
 import { pressButton, pressRadio, pressTab, typeText } from '../../../test/userActions';
 
 function getSelectedValue() {
@@ -16,7 +16,7 @@ function getSelectedValue() {
 
 describe('with two weights on day 42', () => {
   beforeEach(async () => {
-    await openGrowthChart({
+    await renderGrowthChart({
       entries: buildGrowthEntries([
         { date: '2026-12-11', weightKg: 4.5 },
         { date: '2026-12-11', weightKg: 4.58 },
@@ -76,7 +76,7 @@ describe('with two weights on day 42', () => {
 
 describe('for a three-year-old', () => {
   beforeEach(async () => {
-    await openGrowthChart({
+    await renderGrowthChart({
       children: [buildSibling()],
       entries: [buildGrowthEntry({ childId: 'emil', weightKg: 15 })],
     });
@@ -108,7 +108,7 @@ describe('for a three-year-old', () => {
 
 describe('for a boy born ten weeks early', () => {
   beforeEach(async () => {
-    await openGrowthChart({
+    await renderGrowthChart({
       children: [
         buildChild({ sex: 'boy', birthDate: '2026-06-01', expectedBirthDate: '2026-08-10' }),
       ],
@@ -146,7 +146,7 @@ describe('for a boy born ten weeks early', () => {
 
 describe('with a measurement on day 2009', () => {
   beforeEach(async () => {
-    await openGrowthChart({
+    await renderGrowthChart({
       children: [buildChild({ birthDate: '2021-07-07' })],
       entries: [buildGrowthEntry({ weightKg: 19 })],
     });
@@ -166,14 +166,14 @@ describe('with a measurement on day 2009', () => {
 });
 
 it('opens the form from the notice on an outlier', async () => {
-  await openGrowthChart({ entries: [buildGrowthEntry({ weightKg: 35 })] });
+  await renderGrowthChart({ entries: [buildGrowthEntry({ weightKg: 35 })] });
   await pressButton('Edit the measurement');
 
   expect(screen.getByLabelText('Weight (kg or g)')).toHaveDisplayValue('35');
 });
 
 it('draws the curves once the sex is added', async () => {
-  await openGrowthChart({ children: [buildChild({ sex: 'unstated' })] });
+  await renderGrowthChart({ children: [buildChild({ sex: 'unstated' })] });
   await pressButton('Add the sex to see curves');
   await pressRadio('Girl');
   await pressButton('Save');
@@ -182,7 +182,7 @@ it('draws the curves once the sex is added', async () => {
 });
 
 it('loads on retry after a failed read', async () => {
-  const app = await openGrowthLog({ entries: [buildGrowthEntry()] });
+  const app = await renderGrowthLog({ entries: [buildGrowthEntry()] });
   const restoreReads = app.failDatabaseReads();
   await pressButton('See growth chart');
   restoreReads();

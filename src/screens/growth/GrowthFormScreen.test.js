@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildChild, buildSibling } from '../../../test/builders/buildChild';
 import { buildGrowthEntry } from '../../../test/builders/buildGrowthEntry';
-import { openGrowthLog } from '../../../test/growthActions';
+import { renderGrowthLog } from '../../../test/drivers/growthDriver';
 import {
   advanceTime,
   pickDate,
@@ -10,13 +10,13 @@ import {
   pressRadio,
   typeText,
 } from '../../../test/userActions';
-import { listGrowthEntries } from '../../database/growthRepository';
+import { listGrowthEntries } from '../../database/growthEntryRepository';
 
 const WEIGHT_LABEL = 'Weight (kg or g)';
 const SAVE_LABEL = 'Save measurement';
 
 async function openNewForm(options) {
-  const app = await openGrowthLog(options);
+  const app = await renderGrowthLog(options);
   await pressButton('Add measurement');
   return app;
 }
@@ -180,7 +180,7 @@ describe('editing', () => {
   const entries = [buildGrowthEntry({ weightKg: 5.35, lengthCm: 58 })];
 
   it('clears a value in the same row', async () => {
-    const app = await openGrowthLog({ entries });
+    const app = await renderGrowthLog({ entries });
     await editStoredEntry();
     await typeText('Length (cm)', '');
     await pressButton(SAVE_LABEL);
@@ -191,7 +191,7 @@ describe('editing', () => {
   });
 
   it('reopens with the value that was just saved', async () => {
-    await openGrowthLog({ entries });
+    await renderGrowthLog({ entries });
     await editStoredEntry();
     await typeText(WEIGHT_LABEL, '5400');
     await pressButton(SAVE_LABEL);
@@ -201,7 +201,7 @@ describe('editing', () => {
   });
 
   it('accepts the stored date after the clock is set back', async () => {
-    await openGrowthLog({ entries, now: '2027-01-04T12:00' });
+    await renderGrowthLog({ entries, now: '2027-01-04T12:00' });
     await editStoredEntry();
     await pressButton(SAVE_LABEL);
 
@@ -209,7 +209,7 @@ describe('editing', () => {
   });
 
   it('shows a decimal comma in Bokmål', async () => {
-    await openGrowthLog({ entries, settings: { locale: 'nb' } });
+    await renderGrowthLog({ entries, settings: { locale: 'nb' } });
     await pressButton('Valg for 6. januar');
     await pressButton('Rediger');
 

@@ -12,7 +12,7 @@ import { VisitItemLoader } from '../../components/health/VisitItemLoader';
 import { Notice } from '../../components/Notice';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { createAppointmentSchema, getInitialAppointment } from '../../domain/checkupSchemas';
-import { findDoseBookedTooLate } from '../../domain/vaccination';
+import { findDoseExceedingAgeLimit } from '../../domain/vaccination';
 import { useSaveCheckupChanges } from '../../hooks/useCheckupActions';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useQuickAction } from '../../hooks/useQuickAction';
@@ -86,7 +86,7 @@ function AppointmentFields({ child, visit, item }) {
   const { t } = useTranslation();
   const today = useToday();
   const date = toCalendarDate(useWatch({ name: 'appointmentAt' }));
-  const lateDose = findDoseBookedTooLate(visit, item, date);
+  const lateDose = findDoseExceedingAgeLimit(visit, item, date);
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderHealthTab } from '../../../test/renderHealthTab';
+import { renderHealthTab } from '../../../test/drivers/healthDriver';
 import { pickDate, pickTime, pressButton } from '../../../test/userActions';
 
 const DATE_LABEL = 'Appointment, date';
@@ -74,7 +74,7 @@ describe('an appointment after the last rotavirus date', () => {
   });
 });
 
-it('offers a leftover dose the appointment of another dose of its visit', async () => {
+it('offers an outstanding dose the appointment of another dose of its visit', async () => {
   await renderHealthTab({
     now: '2027-02-01T12:00',
     records: {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderHealthTab } from '../../../test/renderHealthTab';
+import { renderHealthTab } from '../../../test/drivers/healthDriver';
 import {
   advanceTime,
   pressButton,
@@ -9,7 +9,7 @@ import {
   pressTab,
   switchChild,
 } from '../../../test/userActions';
-import { REPEAT_TAP_INTERVAL_MS } from '../../components/health/RepeatTapGuard';
+import { REPEATED_TAP_INTERVAL_MS } from '../../components/health/RepeatedTapGuard';
 import { MS_PER_MINUTE } from '../../constants/time';
 
 const DOSE_LABEL = 'Six-in-one, dose 1';
@@ -89,7 +89,7 @@ describe('after Not held removes the first of two recent visits', () => {
 
   it('accepts a later tap on it', async () => {
     const { readRecords } = await completeFirstVisit();
-    await advanceTime(REPEAT_TAP_INTERVAL_MS);
+    await advanceTime(REPEATED_TAP_INTERVAL_MS);
 
     await pressButton('Not held, 6-week visit');
 

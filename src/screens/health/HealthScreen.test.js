@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildChild } from '../../../test/builders/buildChild';
-import { renderHealthTab } from '../../../test/renderHealthTab';
+import { renderHealthTab } from '../../../test/drivers/healthDriver';
 import { confirmPicker, pressButton, pressCheckbox } from '../../../test/userActions';
 
 const DONE_SIX_WEEK_CHECKUP = { 'visit-6-weeks': { doneDate: '2026-12-11' } };
@@ -99,7 +99,7 @@ describe('an open visit of the last 30 days', () => {
   });
 });
 
-describe('a leftover dose', () => {
+describe('an outstanding dose', () => {
   it.each([
     ['At the visit, 11 December 2026', '2026-12-11'],
     ['Today', '2027-01-08'],

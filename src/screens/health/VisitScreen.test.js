@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderHealthTab } from '../../../test/renderHealthTab';
+import { renderHealthTab } from '../../../test/drivers/healthDriver';
 import { pressButton, pressCheckbox } from '../../../test/userActions';
 
 async function openVisit(label, options) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderHealthTab } from '../../../test/renderHealthTab';
+import { renderHealthTab } from '../../../test/drivers/healthDriver';
 import { pickTime, pressButton, typeText } from '../../../test/userActions';
 
 const FORMS = [

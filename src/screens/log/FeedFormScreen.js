@@ -42,7 +42,7 @@ function FeedForm({ childId, kind, storedLog, runningLogs, status }) {
   });
   const values = useWatch({ control: form.control });
   const child = useChild(values.childId);
-  const isTimerForgotten = hasTimer && !defaultValues.isRunning;
+  const isTimerStale = hasTimer && !defaultValues.isRunning;
 
   return (
     <FormScreen
@@ -52,7 +52,7 @@ function FeedForm({ childId, kind, storedLog, runningLogs, status }) {
       savedMessage={t('food.saved', { name: child.name })}
       onSubmit={(validValues) => saveFeedLog(toFeedLog(validValues)).unwrap()}
     >
-      {isTimerForgotten && <Notice icon="timer-outline" message={t('food.forgotten')} />}
+      {isTimerStale && <Notice icon="timer-outline" message={t('food.staleTimer')} />}
       {defaultValues.isRunning && <FeedTimerFields child={child} values={values} />}
       {!hasTimer && <FeedTypeField />}
       {values.type === 'breast' && <BreastFields isRunning={values.isRunning} />}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildChild, buildSibling } from '../../../test/builders/buildChild';
-import { renderLogApp } from '../../../test/renderLogApp';
+import { renderLogApp } from '../../../test/drivers/logDriver';
 import {
   pickDate,
   pickTime,

@@ -40,7 +40,7 @@ function SleepForm({ childId, storedLog, runningLogs }) {
   const { isDirty, isSubmitSuccessful } = form.formState;
   // The times of a new sleep are only a proposal until changed, and once saved it overlaps itself.
   const canWarn = !isNew || (isDirty && !isSubmitSuccessful);
-  const isTimerForgotten = hasTimer && !defaultValues.isRunning;
+  const isTimerStale = hasTimer && !defaultValues.isRunning;
   const { name } = child;
 
   return (
@@ -51,7 +51,7 @@ function SleepForm({ childId, storedLog, runningLogs }) {
       savedMessage={t(overlappingLog ? 'sleep.savedWithOverlap' : 'sleep.saved', { name })}
       onSubmit={(validValues) => saveSleepLog(toSleepLog(validValues)).unwrap()}
     >
-      {isTimerForgotten && <Notice icon="timer-outline" message={t('sleep.forgotten', { name })} />}
+      {isTimerStale && <Notice icon="timer-outline" message={t('sleep.staleTimer', { name })} />}
       <DurationCard
         icon={LOG_ICONS.sleep}
         accent="sleep"
@@ -70,7 +70,7 @@ function SleepForm({ childId, storedLog, runningLogs }) {
         )}
       </DurationCard>
       <Card>
-        <SleepTimeFields child={child} values={values} hasFixedStartDate={isTimerForgotten} />
+        <SleepTimeFields child={child} values={values} hasFixedStartDate={isTimerStale} />
         {overlappingLog && canWarn && (
           <Notice
             accent="food"

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderLogApp } from '../../../test/renderLogApp';
+import { renderLogApp } from '../../../test/drivers/logDriver';
 import { advanceTime, pressButton } from '../../../test/userActions';
 
 const FOOD_TILE = /^Log a feed/;

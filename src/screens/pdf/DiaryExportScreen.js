@@ -13,12 +13,12 @@ import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
-import { SwitchRow } from '../../components/settings/SwitchRow';
+import { SwitchRow } from '../../components/SwitchRow';
 import { ROUTES } from '../../constants/routes';
 import { getPresetRanges, planExportParts } from '../../domain/diaryExport';
 import { useChild } from '../../hooks/useChildren';
 import { useToday } from '../../hooks/useToday';
-import { useGetDiaryOutlineQuery } from '../../store/diaryExportEndpoints';
+import { useGetDiaryOutlineQuery } from '../../store/diaryEndpoints';
 
 function ExportOptions({ child, outline, onChangeChild, onPreview }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDiaryEntry } from '../../../test/builders/buildDiaryEntry';
-import { getDocumentText, listInlinePhotos } from '../../../test/readDocument';
 import {
   buildPhotoEntries,
   getPreviewHtml,
   renderDiaryExport,
-} from '../../../test/renderDiaryExport';
+} from '../../../test/drivers/pdfDriver';
+import { getDocumentText, listInlinePhotos } from '../../../test/helpers/readDocument';
 import {
   advanceTime,
   pickDate,

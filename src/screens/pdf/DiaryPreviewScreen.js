@@ -11,7 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollArea } from '../../components/ScrollArea';
 import { planExportParts } from '../../domain/diaryExport';
 import { useChild } from '../../hooks/useChildren';
-import { useGetDiaryOutlineQuery } from '../../store/diaryExportEndpoints';
+import { useGetDiaryOutlineQuery } from '../../store/diaryEndpoints';
 import { loadDiaryDocument } from '../../store/loadDiaryDocument';
 
 function PartPreview({ childId, outline, startDate, endDate, isCoverPhotoOnly }) {

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { delayMethod } from '../../../test/delayMethod';
-import { getDocumentText, listInlinePhotos } from '../../../test/readDocument';
 import {
   buildPhotoEntries,
   getPreviewHtml,
   renderDiaryExport,
-} from '../../../test/renderDiaryExport';
+} from '../../../test/drivers/pdfDriver';
+import { delayMethod } from '../../../test/helpers/delayMethod';
+import { getDocumentText, listInlinePhotos } from '../../../test/helpers/readDocument';
 import { advanceTime, pressButton, pressRadio } from '../../../test/userActions';
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../constants/time';
 import { logError } from '../../utils/logError';

@@ -2,14 +2,14 @@ import { buildCheckupRecord } from '../../../test/builders/buildCheckupRecord';
 import { buildFeedLog } from '../../../test/builders/buildFeedLog';
 import { buildGrowthEntry } from '../../../test/builders/buildGrowthEntry';
 import { buildSleepLog } from '../../../test/builders/buildSleepLog';
-import { getDocumentText, listSectionHeadings } from '../../../test/readDocument';
-import { getPreviewHtml } from '../../../test/renderDiaryExport';
-import { renderHealthTab } from '../../../test/renderHealthTab';
+import { renderHealthTab } from '../../../test/drivers/healthDriver';
+import { getPreviewHtml } from '../../../test/drivers/pdfDriver';
+import { getDocumentText, listSectionHeadings } from '../../../test/helpers/readDocument';
 import { advanceTime, pressButton, switchChild, waitForIdle } from '../../../test/userActions';
 import { MS_PER_MINUTE } from '../../constants/time';
 import { upsertCheckupRecord } from '../../database/checkupRecordRepository';
 import { upsertFeedLog } from '../../database/feedLogRepository';
-import { upsertGrowthEntry } from '../../database/growthRepository';
+import { upsertGrowthEntry } from '../../database/growthEntryRepository';
 import { upsertSkillObservation } from '../../database/skillObservationRepository';
 import { upsertSleepLog } from '../../database/sleepLogRepository';
 

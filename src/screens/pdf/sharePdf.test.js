@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDiaryEntry } from '../../../test/builders/buildDiaryEntry';
-import { delayMethod } from '../../../test/delayMethod';
-import { getPreviewHtml, renderDiaryExport } from '../../../test/renderDiaryExport';
+import { getPreviewHtml, renderDiaryExport } from '../../../test/drivers/pdfDriver';
+import { delayMethod } from '../../../test/helpers/delayMethod';
 import { advanceTime, pressButton } from '../../../test/userActions';
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../constants/time';
 import { logError } from '../../utils/logError';

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildChild, buildSibling } from '../../../test/builders/buildChild';
 import { buildDiaryPhoto } from '../../../test/builders/buildDiaryEntry';
-import { listEmptyTableNames, readAllTables } from '../../../test/readAllTables';
+import { listEmptyTableNames, readAllTables } from '../../../test/helpers/readAllTables';
 import { renderApp } from '../../../test/renderApp';
-import { seedChildRecords } from '../../../test/seedChildRecords';
-import { writePhotoFiles } from '../../../test/seedDiaryEntries';
+import { seedChildRecords } from '../../../test/seeds/seedChildRecords';
+import { writePhotoFiles } from '../../../test/seeds/seedDiaryEntries';
 import { pressButton, pressTab, typeText } from '../../../test/userActions';
 
 let app;

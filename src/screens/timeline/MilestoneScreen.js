@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AdviceCard } from '../../components/AdviceCard';
 import { AppText } from '../../components/AppText';
 import { BulletList } from '../../components/BulletList';
 import { Button } from '../../components/Button';
@@ -8,7 +9,6 @@ import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionCard } from '../../components/SectionCard';
-import { AdviceCard } from '../../components/timeline/AdviceCard';
 import { MilestoneIntro } from '../../components/timeline/MilestoneIntro';
 import { SkillList } from '../../components/timeline/SkillList';
 import { ROUTES } from '../../constants/routes';

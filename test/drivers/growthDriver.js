@@ -1,12 +1,16 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { buildChild } from './builders/buildChild';
-import { renderApp } from './renderApp';
-import { seedGrowthEntries } from './seedGrowthEntries';
-import { pressButton, pressTab, waitForIdle } from './userActions';
+import { buildChild } from '../builders/buildChild';
+import { renderApp } from '../renderApp';
+import { seedGrowthEntries } from '../seeds/seedGrowthEntries';
+import { pressButton, pressTab, waitForIdle } from '../userActions';
 
 /** Starts the app with `entries` stored and opens Log > Growth. Other options go to `renderApp`. */
-export async function openGrowthLog({ children = [buildChild()], entries = [], ...options } = {}) {
+export async function renderGrowthLog({
+  children = [buildChild()],
+  entries = [],
+  ...options
+} = {}) {
   const app = await renderApp({
     children,
     seed: ({ database }) => seedGrowthEntries(database, entries),
@@ -17,8 +21,8 @@ export async function openGrowthLog({ children = [buildChild()], entries = [], .
   return app;
 }
 
-export async function openGrowthChart(options) {
-  const app = await openGrowthLog(options);
+export async function renderGrowthChart(options) {
+  const app = await renderGrowthLog(options);
   await pressButton('See growth chart');
   return app;
 }

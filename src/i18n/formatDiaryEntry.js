@@ -1,8 +1,13 @@
 import { getMilestone } from '../domain/timeline';
 import { joinWithDot } from '../utils/text';
 import { formatAgeCaption } from './formatAge';
-import { formatDateAs } from './formatDate';
+import { formatDateAs, formatFullDate } from './formatDate';
 import { i18n, localizeText } from './i18n';
+
+/** Returns the title of a diary entry, or its date if the title is blank. */
+export function formatEntryTitle({ title, date }) {
+  return title.trim() || formatFullDate(date);
+}
 
 /** "5 January 2027 · 9 weeks old". Omits the date if it already stands in for a blank title. */
 export function formatEntryDateAndAge({ title, date }, child, { hasYear = true } = {}) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
-import { ListRow } from '../ListRow';
+import { RADIUS } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+import { ListRow } from './ListRow';
 
 /** The whole row is the switch, which gives a larger target than the native control. */
 export function SwitchRow({ leading, title, value, onChange }) {

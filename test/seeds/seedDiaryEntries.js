@@ -1,5 +1,5 @@
-import { upsertDiaryEntry } from '../src/database/diaryEntryRepository';
-import { importPhoto } from '../src/store/importPhoto';
+import { upsertDiaryEntry } from '../../src/database/diaryEntryRepository';
+import { importPhoto } from '../../src/store/importPhoto';
 
 export async function writePhotoFiles({ photoPicker, photoStorage }, photo) {
   photoPicker.queuePhotos([{ width: photo.width, height: photo.height }]);

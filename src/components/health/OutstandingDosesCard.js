@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { canEditDoseAppointment } from '../../domain/vaccination';
-import { listLeftoverDoses } from '../../domain/visitSections';
+import { listOutstandingDoses } from '../../domain/visitSections';
 import { useToday } from '../../hooks/useToday';
 import { ListCard } from '../ListCard';
 import { AppointmentButton } from './AppointmentButton';
 import { ItemRow } from './ItemRow';
 import { VisitRow } from './VisitRow';
 
-export function LeftoverDosesCard({ child, visit }) {
+export function OutstandingDosesCard({ child, visit }) {
   const { t } = useTranslation();
   const today = useToday();
-  const doses = listLeftoverDoses(visit);
-  const detail = t('health.leftoverCount', { count: doses.length });
+  const doses = listOutstandingDoses(visit);
+  const detail = t('health.outstandingCount', { count: doses.length });
 
   return (
     <ListCard>

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 
-import { buildChild } from './builders/buildChild';
-import { renderApp } from './renderApp';
-import { seedLogRows } from './seedLogRows';
-import { pressTab } from './userActions';
+import { buildChild } from '../builders/buildChild';
+import { renderApp } from '../renderApp';
+import { seedLogRows } from '../seeds/seedLogRows';
+import { pressTab } from '../userActions';
 
 function formatInstant(instant) {
   return instant && format(instant, "yyyy-MM-dd'T'HH:mm");

@@ -1,14 +1,14 @@
 import { buildChild, buildSibling } from '../../test/builders/buildChild';
 import { buildGrowthEntries, buildGrowthEntry } from '../../test/builders/buildGrowthEntry';
-import { createTestDatabase } from '../../test/createTestDatabase';
-import { readQueryPlan } from '../../test/readQueryPlan';
-import { seedGrowthEntries } from '../../test/seedGrowthEntries';
+import { createTestDatabase } from '../../test/helpers/createTestDatabase';
+import { readQueryPlan } from '../../test/helpers/readQueryPlan';
+import { seedGrowthEntries } from '../../test/seeds/seedGrowthEntries';
 import {
   getLatestGrowthValue,
   getLatestGrowthValues,
   listGrowthEntries,
   listGrowthEntryPage,
-} from './growthRepository';
+} from './growthEntryRepository';
 
 async function createDatabaseWithEntries(overridesList) {
   const database = await createTestDatabase([buildChild(), buildSibling()]);

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
-import { findAgeRange, getDefaultAgeRange, listAgeRanges } from '../../charts/growthAgeRanges';
-import { listMeasurements } from '../../domain/growthMeasurements';
-import { useToday } from '../../hooks/useToday';
+import { findAgeRange, getDefaultAgeRange, listAgeRanges } from '../charts/growthAgeRanges';
+import { listMeasurements } from '../domain/growthMeasurements';
+import { useToday } from './useToday';
 
 /**
  * The measure, age range and point that the chart screen shows. Until the user chooses, the range

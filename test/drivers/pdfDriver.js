@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDiaryEntry, buildDiaryPhoto } from './builders/buildDiaryEntry';
-import { renderDiary } from './diaryActions';
-import { pressButton } from './userActions';
+import { buildDiaryEntry, buildDiaryPhoto } from '../builders/buildDiaryEntry';
+import { pressButton } from '../userActions';
+import { renderDiary } from './diaryDriver';
 
 /** Returns `entryCount` entries of one day, each with `photoCount` photos named like "0-2". */
 export function buildPhotoEntries(entryCount, photoCount) {

@@ -9,9 +9,9 @@ import { useSurfaceStyle } from '../../hooks/useSurfaceStyle';
 import { useGetFeedStatusQuery } from '../../store/feedEndpoints';
 import { useGetSleepStatusQuery } from '../../store/sleepEndpoints';
 import { joinWithComma } from '../../utils/text';
-import { ChildAvatar } from '../children/ChildAvatar';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+import { ChildAvatar } from './ChildAvatar';
 
 function TimerBadge({ icon, accent, style }) {
   const { colors } = useTheme();

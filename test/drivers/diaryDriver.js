@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { listDiaryEntries } from '../src/database/diaryEntryRepository';
-import { buildChild, buildSibling } from './builders/buildChild';
-import { renderApp } from './renderApp';
-import { seedDiaryEntries } from './seedDiaryEntries';
-import { pressButton, pressTab } from './userActions';
+import { listDiaryEntries } from '../../src/database/diaryEntryRepository';
+import { buildChild, buildSibling } from '../builders/buildChild';
+import { renderApp } from '../renderApp';
+import { seedDiaryEntries } from '../seeds/seedDiaryEntries';
+import { pressButton, pressTab } from '../userActions';
 
 export const CAMERA_PHOTO_SIZE = { width: 4000, height: 3000 };
 

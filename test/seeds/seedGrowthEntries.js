@@ -1,4 +1,4 @@
-import { upsertGrowthEntry } from '../src/database/growthRepository';
+import { upsertGrowthEntry } from '../../src/database/growthEntryRepository';
 
 export async function seedGrowthEntries(database, entries) {
   for (const entry of entries) {

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { waitForIdle } from './userActions';
+import { waitForIdle } from '../userActions';
 
 /** Suspends the next call of `service[methodName]` until the returned function is called. */
 export function suspendNextCall(service, methodName) {

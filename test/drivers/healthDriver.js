@@ -1,8 +1,11 @@
-import { listCheckupRecords, upsertCheckupRecord } from '../src/database/checkupRecordRepository';
-import { buildChild, buildSibling } from './builders/buildChild';
-import { buildCheckupRecords } from './builders/buildVisit';
-import { renderApp } from './renderApp';
-import { pressTab } from './userActions';
+import {
+  listCheckupRecords,
+  upsertCheckupRecord,
+} from '../../src/database/checkupRecordRepository';
+import { buildChild, buildSibling } from '../builders/buildChild';
+import { buildCheckupRecords } from '../builders/buildVisit';
+import { renderApp } from '../renderApp';
+import { pressTab } from '../userActions';
 
 /**
  * Starts the app with Nora and Emil and opens the Health tab. `records` maps check-up ids to the

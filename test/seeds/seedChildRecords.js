@@ -1,14 +1,15 @@
-import { upsertCheckupRecord } from '../src/database/checkupRecordRepository';
-import { upsertDiaryDraft } from '../src/database/diaryDraftRepository';
-import { upsertFeedLog } from '../src/database/feedLogRepository';
-import { upsertGrowthEntry } from '../src/database/growthRepository';
-import { upsertSkillObservation } from '../src/database/skillObservationRepository';
-import { upsertSleepLog } from '../src/database/sleepLogRepository';
-import { buildCheckupRecord } from './builders/buildCheckupRecord';
-import { buildDiaryEntry, buildDiaryPhoto } from './builders/buildDiaryEntry';
-import { buildFeedLog } from './builders/buildFeedLog';
-import { buildGrowthEntry } from './builders/buildGrowthEntry';
-import { buildSleepLog } from './builders/buildSleepLog';
+import { upsertCheckupRecord } from '../../src/database/checkupRecordRepository';
+import { upsertDiaryDraft } from '../../src/database/diaryDraftRepository';
+import { upsertFeedLog } from '../../src/database/feedLogRepository';
+import { upsertGrowthEntry } from '../../src/database/growthEntryRepository';
+import { upsertSkillObservation } from '../../src/database/skillObservationRepository';
+import { upsertSleepLog } from '../../src/database/sleepLogRepository';
+import { buildCheckupRecord } from '../builders/buildCheckupRecord';
+import { buildChild, buildSibling } from '../builders/buildChild';
+import { buildDiaryEntry, buildDiaryPhoto } from '../builders/buildDiaryEntry';
+import { buildFeedLog } from '../builders/buildFeedLog';
+import { buildGrowthEntry } from '../builders/buildGrowthEntry';
+import { buildSleepLog } from '../builders/buildSleepLog';
 import { seedDiaryEntries, writePhotoFiles } from './seedDiaryEntries';
 
 async function seedLogs(database, { id: childId, name }) {
@@ -58,4 +59,10 @@ export async function seedChildRecords(storage, child, { weightKg = 5.35 } = {})
     database,
     buildCheckupRecord({ childId, questionsText: `Question about ${child.name}` }),
   );
+}
+
+/** Seeds the records of Nora and of Emil, with different weights. */
+export async function seedFamilyRecords(storage) {
+  await seedChildRecords(storage, buildChild(), { weightKg: 5.35 });
+  await seedChildRecords(storage, buildSibling(), { weightKg: 14.85 });
 }

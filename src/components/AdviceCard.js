@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ROUTES } from '../../constants/routes';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
-import { AppText } from '../AppText';
-import { BulletList } from '../BulletList';
-import { Icon } from '../Icon';
-import { TextLink } from '../TextLink';
+import { ROUTES } from '../constants/routes';
+import { RADIUS, SPACING } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+import { AppText } from './AppText';
+import { BulletList } from './BulletList';
+import { Icon } from './Icon';
+import { TextLink } from './TextLink';
 
 /** "When to seek advice": outlined and without accent colour, unlike the other sections. */
 export function AdviceCard({ intro, adviceLines }) {

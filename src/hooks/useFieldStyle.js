@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
+import { RADIUS, SPACING } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
 
 /** Returns the outlined box that text inputs and picker buttons share. */
 export function useFieldStyle({ hasError, isFocused }) {

@@ -1,5 +1,5 @@
-import { upsertChild } from '../src/database/childRepository';
-import { connectDatabase } from '../src/database/connectDatabase';
+import { upsertChild } from '../../src/database/childRepository';
+import { connectDatabase } from '../../src/database/connectDatabase';
 import { createSqliteConnection } from './createSqliteConnection';
 
 /** Returns a migrated in-memory database that holds `children`. */
