@@ -36,4 +36,9 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   transform: { '\\.mjs$': 'babel-jest' },
 }));
 
-module.exports = { testTimeout: 120_000, projects: [unitProject, ...platformProjects] };
+module.exports = {
+  testTimeout: 120_000,
+  // A larger worker can take longer to exit than the 500 ms after which Jest prints a warning.
+  workerIdleMemoryLimit: '300MB',
+  projects: [unitProject, ...platformProjects],
+};

@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { buildChild } from '../../test/builders/buildChild';
 import { addCalendarDays } from '../utils/calendarDate';
 import { buildTimeline, getMilestone, getMilestoneWindow, getWeeklyTip } from './timeline';
@@ -76,7 +78,7 @@ describe('with a due date ten weeks after birth', () => {
   });
 });
 
-describe.each([22, 43, 64, 85, 106, 126])('with a due date %i days after birth', (daysEarly) => {
+describe.each([22, 126])('with a due date %i days after birth', (daysEarly) => {
   const child = { ...TERM_CHILD, expectedBirthDate: addCalendarDays(BIRTH_DATE, daysEarly) };
   let idsByDay;
 
@@ -92,5 +94,34 @@ describe.each([22, 43, 64, 85, 106, 126])('with a due date %i days after birth',
     const sequence = idsByDay.flat().filter((id, index, ids) => id !== ids[index - 1]);
 
     expect(sequence).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14]);
+  });
+});
+
+describe('with any valid due date, on any day before week 260', () => {
+  const childArbitrary = fc
+    .integer({ min: 22, max: 126 })
+    .map((daysEarly) => ({
+      ...TERM_CHILD,
+      expectedBirthDate: addCalendarDays(BIRTH_DATE, daysEarly),
+    }));
+
+  function assertForAnyDay(assertion) {
+    fc.assert(fc.property(childArbitrary, fc.nat(260 * 7 - 1), assertion), {
+      seed: 1,
+      numRuns: 2000,
+    });
+  }
+
+  it('exactly one milestone is current', () => {
+    assertForAnyDay((child, ageDays) => expect(listCurrentIds(child, ageDays)).toHaveLength(1));
+  });
+
+  it('the current milestone is that of the day before, or the next one', () => {
+    assertForAnyDay((child, ageDays) => {
+      const [previousId] = listCurrentIds(child, ageDays - 1);
+      const [currentId] = listCurrentIds(child, ageDays);
+
+      expect([0, 1]).toContain(currentId - previousId);
+    });
   });
 });

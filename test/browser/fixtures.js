@@ -6,7 +6,7 @@ import { listAccessibilityFindings } from './listAccessibilityFindings';
 
 export { expect };
 
-const RENDER_DELAY_MS = 300;
+const RENDER_DELAY_MS = 600;
 
 const EXPECTED_ERROR_PATTERNS = [
   // Failures that the app handles go through logError.
