@@ -7,6 +7,8 @@ const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA secure_delete = ON;
   PRAGMA busy_timeout = 5000;
+  -- At most 32 MB. With the default 2 MB, deleting a child rewrites the same index pages repeatedly.
+  PRAGMA cache_size = -32768;
 `;
 
 /** Opens and migrates the database, and returns the object that repositories take. */
