@@ -98,12 +98,10 @@ describe.each([22, 126])('with a due date %i days after birth', (daysEarly) => {
 });
 
 describe('with any valid due date, on any day before week 260', () => {
-  const childArbitrary = fc
-    .integer({ min: 22, max: 126 })
-    .map((daysEarly) => ({
-      ...TERM_CHILD,
-      expectedBirthDate: addCalendarDays(BIRTH_DATE, daysEarly),
-    }));
+  const childArbitrary = fc.integer({ min: 22, max: 126 }).map((daysEarly) => ({
+    ...TERM_CHILD,
+    expectedBirthDate: addCalendarDays(BIRTH_DATE, daysEarly),
+  }));
 
   function assertForAnyDay(assertion) {
     fc.assert(fc.property(childArbitrary, fc.nat(260 * 7 - 1), assertion), {
