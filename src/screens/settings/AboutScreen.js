@@ -7,6 +7,8 @@ import { Logo } from '../../components/illustrations/Logo';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionCard } from '../../components/SectionCard';
+import { TextLink } from '../../components/TextLink';
+import { ROUTES } from '../../constants/routes';
 import { SPACING } from '../../constants/theme';
 import sourceList from '../../data/sources.json';
 import { formatFullDate } from '../../i18n/formatDate';
@@ -24,7 +26,7 @@ function SourceItem({ source }) {
   );
 }
 
-export function AboutScreen() {
+export function AboutScreen({ navigation }) {
   const { t } = useTranslation();
 
   return (
@@ -48,6 +50,11 @@ export function AboutScreen() {
       </SectionCard>
       <SectionCard title={t('about.guidanceTitle')} icon="hand-heart-outline" accent="diary">
         <AppText>{t('about.guidance')}</AppText>
+        <TextLink
+          hasChevron
+          label={t('urgentHelp.link')}
+          onPress={() => navigation.navigate(ROUTES.urgentHelp)}
+        />
       </SectionCard>
       <SectionCard title={t('about.sourcesTitle')} icon="book-open-variant" accent="growth">
         <AppText>{t('about.sources', { date: formatFullDate(sourceList.compiledDate) })}</AppText>
