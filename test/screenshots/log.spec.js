@@ -22,7 +22,7 @@ test('sleep list and form', async ({ app, captureScreen }) => {
   await openSegment(app, 'sleep');
   await captureScreen('log-sleep');
   await app.pressButton(app.t('sleep.chart.previous'));
-  await app.page.getByText(app.t('sleep.chart.average', { duration: '' })).waitFor();
+  await app.page.getByText(app.t('sleep.chart.average', { duration: 'min' })).waitFor();
   await captureScreen('log-sleep-previous-week');
   await app.pressButton(app.t('common.optionsFor', { label: '' }));
   await app.pressButton(app.t('common.delete'), { exact: true });
