@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { ListRow } from '../ListRow';
+import { RadioRow } from '../RadioRow';
 import { Sheet } from './Sheet';
 
 /** Selects one of `options`, which is `[{ value, label, subtitle?, leading? }]`, and closes. */
@@ -14,15 +14,12 @@ export function OptionSheet({ title, options, value, onChange, onClose, children
     <Sheet title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>
         {options.map((option) => (
-          <ListRow
+          <RadioRow
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
+            isSelected={option.value === value}
             leading={option.leading}
             title={option.label}
             subtitle={option.subtitle}
-            trailingIcon={option.value === value ? 'check-circle' : 'circle-outline'}
-            trailingIconColor={option.value === value ? 'primary' : 'outline'}
             onPress={() => chooseOption(option)}
           />
         ))}

@@ -6,7 +6,7 @@ import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useToday } from '../../hooks/useToday';
 import { formatDateRange } from '../../i18n/formatDate';
 import { ListCard } from '../ListCard';
-import { ListRow } from '../ListRow';
+import { RadioRow } from '../RadioRow';
 
 /** Selects a key of `rangesByName`. `children` appear under the selected row. */
 export function RangeOptions({ rangesByName, outline, selectedName, onSelect, children }) {
@@ -28,13 +28,10 @@ export function RangeOptions({ rangesByName, outline, selectedName, onSelect, ch
         const isSelected = name === selectedName;
         return (
           <View key={name}>
-            <ListRow
-              role="radio"
-              aria-checked={isSelected}
+            <RadioRow
+              isSelected={isSelected}
               title={t(`diaryExport.ranges.${name}`)}
               {...(name !== 'custom' && describeRange(range))}
-              trailingIcon={isSelected ? 'check-circle' : 'circle-outline'}
-              trailingIconColor={isSelected ? 'primary' : 'outline'}
               onPress={() => onSelect(name)}
             />
             {isSelected && children}
