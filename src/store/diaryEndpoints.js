@@ -4,6 +4,18 @@ import { api, createQueryFn } from './api';
 import { deleteEntry, discardDraft, saveDraft, saveEntry } from './diaryTransactions';
 import { KEYSET_PAGING, PAGE_SIZE } from './paging';
 
+/** Without this, a deleted draft stays listed and can be opened until the refetch has finished. */
+async function removeCachedDraft({ entryId }, { dispatch, queryFulfilled }) {
+  const [{ status }] = await Promise.allSettled([queryFulfilled]);
+  if (status === 'fulfilled') {
+    dispatch(
+      api.util.updateQueryData('getDiaryDrafts', undefined, (drafts) =>
+        drafts.filter((draft) => draft.entryId !== entryId),
+      ),
+    );
+  }
+}
+
 const diaryApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Takes `{ childId, milestoneId?, searchText? }`. */
@@ -37,6 +49,7 @@ const diaryApi = api.injectEndpoints({
     }),
     saveDiaryEntry: build.mutation({
       queryFn: createQueryFn(saveEntry),
+      onQueryStarted: removeCachedDraft,
       invalidatesTags: ['DiaryEntry', 'DiaryDraft'],
     }),
     deleteDiaryEntry: build.mutation({
@@ -49,6 +62,7 @@ const diaryApi = api.injectEndpoints({
     }),
     discardDiaryDraft: build.mutation({
       queryFn: createQueryFn(discardDraft),
+      onQueryStarted: removeCachedDraft,
       invalidatesTags: ['DiaryDraft'],
     }),
   }),

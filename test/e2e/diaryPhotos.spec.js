@@ -46,7 +46,7 @@ async function reloadDiary(app) {
 
 /** Opens the only photo of the entry in the viewer, and returns the size of its decoded file. */
 async function readViewerPhotoSize(app) {
-  await app.pressButton('Bath time');
+  await app.pressButton(/^Bath time/);
   await app.pressButton('Photo 1 of 1');
   return app.page.getByRole('img', { name: 'Photo 1 of 1' }).evaluate(async (image) => {
     await image.decode();

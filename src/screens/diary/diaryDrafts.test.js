@@ -156,6 +156,34 @@ it('offers to load the drafts again after a failed read', async () => {
   expect(queryDraftButton()).toBeOnTheScreen();
 });
 
+describe('before the list of drafts has been read again', () => {
+  async function renderFormWithSuspendedRefetch() {
+    const { services } = await renderTypedForm();
+    const connection = await services.openDatabase();
+    const { getAllAsync } = connection;
+    connection.getAllAsync = (sql, parameters) =>
+      sql.includes('diaryDrafts') ? new Promise(() => {}) : getAllAsync(sql, parameters);
+  }
+
+  it('does not offer a saved draft', async () => {
+    await renderFormWithSuspendedRefetch();
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('heading', { name: 'Diary' })).toBeOnTheScreen();
+    expect(queryDraftButton()).toBeNull();
+  });
+
+  it('does not offer a discarded draft', async () => {
+    await renderFormWithSuspendedRefetch();
+
+    await leaveForm('Discard');
+
+    expect(screen.getByRole('heading', { name: 'Diary' })).toBeOnTheScreen();
+    expect(queryDraftButton()).toBeNull();
+  });
+});
+
 describe('while writes fail', () => {
   const WARNING = /^The draft could not be stored/;
 
