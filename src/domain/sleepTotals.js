@@ -5,6 +5,9 @@ import { sumNumbers } from '../utils/sumNumbers';
 import { countMinutesBetween } from './logTime';
 import { getSleepInterval } from './sleepLog';
 
+const MORNING_START_HOUR = 6;
+const EVENING_START_HOUR = 19;
+
 function listSleepIntervals(sleepLogs, now) {
   return sleepLogs
     .map((sleepLog) => getSleepInterval(sleepLog, now))
@@ -50,11 +53,24 @@ export function sumSleepMinutesByDay(sleepLogs, now) {
   );
 }
 
-/** Today is unfinished and would lower the average, so it counts only if no other day has sleep. */
-function calculateDailyAverage(minutesByDay, today) {
-  const { [today]: todayMinutes = null, ...finishedDays } = minutesByDay;
-  const totals = Object.values(finishedDays);
-  return totals.length > 0 ? Math.round(sumNumbers(totals) / totals.length) : todayMinutes;
+/** A date without sleep from both of its nights is one on which logging began, paused or ended. */
+function isFullyLogged(date, dailyIntervals) {
+  const intervals = dailyIntervals.filter((interval) => interval.date === date);
+  return (
+    intervals[0].start < toInstant(date, MORNING_START_HOUR) &&
+    intervals.at(-1).end > toInstant(date, EVENING_START_HOUR)
+  );
+}
+
+/** Partly logged days and today would lower the average, so each counts only without better data. */
+function calculateDailyAverage(minutesByDay, dailyIntervals, today) {
+  const pastDates = Object.keys(minutesByDay).filter((date) => date !== today);
+  if (pastDates.length === 0) {
+    return minutesByDay[today] ?? null;
+  }
+  const fullyLoggedDates = pastDates.filter((date) => isFullyLogged(date, dailyIntervals));
+  const dates = fullyLoggedDates.length > 0 ? fullyLoggedDates : pastDates;
+  return Math.round(sumNumbers(dates.map((date) => minutesByDay[date])) / dates.length);
 }
 
 /**
@@ -66,13 +82,14 @@ export function summarizeSleep(sleepLogs, { startDate, endDate, now }) {
   const minutesByDay = Object.fromEntries(
     Object.entries(sumSleepMinutesByDay(sleepLogs, now)).filter(([date]) => isInRange(date)),
   );
+  const dailyIntervals = listDailySleepIntervals(sleepLogs, now);
   const durations = listSleepIntervals(sleepLogs, now)
     .filter((interval) => splitAtMidnight(interval).some(({ date }) => isInRange(date)))
     .map(({ start, end }) => countMinutesBetween(start, end));
 
   return {
     minutesByDay,
-    averageMinutes: calculateDailyAverage(minutesByDay, toCalendarDate(now)),
+    averageMinutes: calculateDailyAverage(minutesByDay, dailyIntervals, toCalendarDate(now)),
     longestMinutes: durations.length > 0 ? Math.max(...durations) : null,
   };
 }

@@ -63,6 +63,34 @@ describe('summarizeSleep', () => {
     expect(summarizeSleep(sleepLogs, RANGE).averageMinutes).toBe(600);
   });
 
+  it('leaves the day on which logging began out of the average', () => {
+    const sleepLogs = buildSleepLogs(
+      ['2027-01-06T20:00', '2027-01-07T06:00'],
+      ['2027-01-07T20:00', '2027-01-08T06:00'],
+    );
+
+    expect(summarizeSleep(sleepLogs, RANGE).averageMinutes).toBe(600);
+  });
+
+  it('leaves the day on which logging ended out of the average', () => {
+    const sleepLogs = buildSleepLogs(
+      ['2027-01-01T20:00', '2027-01-02T06:00'],
+      ['2027-01-02T20:00', '2027-01-03T06:00'],
+    );
+
+    expect(summarizeSleep(sleepLogs, RANGE).averageMinutes).toBe(600);
+  });
+
+  it('treats a day as fully logged although the child was awake at both midnights', () => {
+    const sleepLogs = buildSleepLogs(
+      ['2027-01-05T22:00', '2027-01-05T23:00'],
+      ['2027-01-06T00:30', '2027-01-06T05:30'],
+      ['2027-01-06T20:30', '2027-01-06T23:30'],
+    );
+
+    expect(summarizeSleep(sleepLogs, RANGE).averageMinutes).toBe(480);
+  });
+
   it('averages today alone if no other day has sleep', () => {
     const sleepLogs = buildSleepLogs(['2027-01-08T10:00', '2027-01-08T11:00']);
 
