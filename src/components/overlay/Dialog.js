@@ -3,12 +3,9 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { Overlay } from './Overlay';
 
-export function Dialog({ label, onClose, children }) {
-  return (
-    <Overlay label={label} onClose={onClose} layoutStyle={styles.layout} panelStyle={styles.panel}>
-      {children}
-    </Overlay>
-  );
+/** An Overlay in the centre of the screen. */
+export function Dialog(overlayProps) {
+  return <Overlay layoutStyle={styles.layout} panelStyle={styles.panel} {...overlayProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ import { useEntranceAnimation } from '../../hooks/useEntranceAnimation';
 
 const MAX_HEIGHT_RATIO = 0.86;
 
-function OverlayPanel({ label, onClose, layoutStyle, panelStyle, children }) {
+function OverlayPanel({ label, onClose, layoutStyle, panelStyle, footer, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
@@ -46,6 +46,7 @@ function OverlayPanel({ label, onClose, layoutStyle, panelStyle, children }) {
             ]}
           >
             <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+            {footer}
           </Animated.View>
         </Modal>
       </Animated.View>
@@ -55,7 +56,8 @@ function OverlayPanel({ label, onClose, layoutStyle, panelStyle, children }) {
 
 /**
  * A modal panel that is open while mounted. The backdrop and Android's back button call `onClose`.
- * `children` render in a portal: use navigation and snackbar hooks in the component that mounts it.
+ * `children` scroll above `footer`. Both render in a portal: use navigation and snackbar hooks in
+ * the component that mounts it.
  */
 export function Overlay(props) {
   // A tapped reminder can open another screen while the overlay's own screen stays mounted.

@@ -15,8 +15,15 @@ export function CelebrationDialog({ child, milestone, today, onRead, onClose }) 
   const { t } = useTranslation();
   const intro = t('celebration.intro', { name: child.name });
 
+  const footer = (
+    <View style={styles.footer}>
+      <Button label={t('celebration.read')} onPress={onRead} />
+      <Button variant="text" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+
   return (
-    <Dialog label={intro} onClose={onClose}>
+    <Dialog label={intro} footer={footer} onClose={onClose}>
       <CelebrationScene />
       <View style={styles.content}>
         <AppText variant="label" color="textMuted" align="center">
@@ -34,20 +41,14 @@ export function CelebrationDialog({ child, milestone, today, onRead, onClose }) 
         <AppText color="textMuted" align="center" style={styles.message}>
           {t('celebration.message')}
         </AppText>
-        <Button label={t('celebration.read')} onPress={onRead} />
-        <Button variant="text" label={t('common.close')} onPress={onClose} />
       </View>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.sm,
-  },
+  content: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
+  footer: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.xs },
-  message: { marginTop: SPACING.xs, marginBottom: SPACING.md },
+  message: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
 });
