@@ -34,7 +34,8 @@ export async function recoverPickedPhotos(dependencies) {
     if (latestDraft && sourceUris.length > 0) {
       await addPhotosToDraft(latestDraft, sourceUris, dependencies);
     }
-    await clearPhotoCaches(dependencies);
+    // Not awaited, because the first screen does not depend on it.
+    clearPhotoCaches(dependencies).catch((error) => logError('clearPhotoCaches', error));
   } catch (error) {
     logError('recoverPickedPhotos', error);
   }
