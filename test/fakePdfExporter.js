@@ -1,3 +1,6 @@
+/** Above this length, Android prints a blank page. */
+const MAX_HTML_BYTE_LENGTH = 15_500_000;
+
 /** An export is `{ uri, fileName, html }`. */
 export function createFakePdfExporter() {
   const exportsByUri = new Map();
@@ -7,6 +10,9 @@ export function createFakePdfExporter() {
     async createPdf(html, fileName) {
       if (!html.includes('</head>') || /@page\s*\{[^]*<\/head>/.test(html)) {
         throw new Error('html must have a head element without an @page rule');
+      }
+      if (Buffer.byteLength(html) > MAX_HTML_BYTE_LENGTH) {
+        throw new Error(`html exceeds ${MAX_HTML_BYTE_LENGTH} bytes`);
       }
       // Android parses the file's URI with java.net.URI, which rejects [ ] ^ and |.
       if (!/^[^/[\]^|]+\.pdf$/.test(fileName)) {

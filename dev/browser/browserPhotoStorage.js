@@ -58,12 +58,12 @@ export async function createBrowserPhotoStorage(photoDirectoryName) {
       return { width, height };
     },
 
-    async readPhotoBase64(path, maxSidePx) {
+    async readPhotoBase64(path, maxSidePx, quality) {
       if (!urisByPath.has(path)) {
         return null;
       }
       const canvas = await drawToCanvas(urisByPath.get(path), maxSidePx);
-      return canvas.toDataURL(JPEG_TYPE).split(',')[1];
+      return canvas.toDataURL(JPEG_TYPE, quality).split(',')[1];
     },
 
     deleteSource: async (sourceUri) => URL.revokeObjectURL(sourceUri),

@@ -33,6 +33,14 @@ it('re-encodes an image that needs no scaling', async () => {
   expect(resizedImage.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.85 });
 });
 
+it('compresses with the given quality', async () => {
+  const { resizedImage } = mockManipulator({ width: 800, height: 600 });
+
+  await encodeJpeg(SOURCE_URI, 1000, 0.6);
+
+  expect(resizedImage.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.6 });
+});
+
 it.each(['context', 'sourceImage', 'resizedImage'])(
   'releases %s when saving fails',
   async (name) => {

@@ -65,13 +65,13 @@ export function createPhotoStorage(photoDirectoryName) {
       }
     },
 
-    /** Resolves to a base64 JPEG of at most `maxSidePx`, or to null if `path` does not exist. */
-    async readPhotoBase64(path, maxSidePx) {
+    /** Resolves to a base64 JPEG, or to null if `path` does not exist. `quality` is 0 to 1. */
+    async readPhotoBase64(path, maxSidePx, quality) {
       const file = getFile(path);
       if (!file.exists) {
         return null;
       }
-      const { uri } = await encodeJpeg(file.uri, maxSidePx);
+      const { uri } = await encodeJpeg(file.uri, maxSidePx, quality);
       const temporaryFile = new File(uri);
       try {
         return await temporaryFile.base64();

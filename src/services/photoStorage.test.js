@@ -97,8 +97,8 @@ describe('readPhotoBase64', () => {
   it('resolves to a scaled copy', async () => {
     createFakeFile(PHOTO_URI);
 
-    expect(await photoStorage.readPhotoBase64('nora/1.jpg', 1000)).toBe('/9j/2Q==');
-    expect(encodeJpeg).toHaveBeenCalledWith(PHOTO_URI, 1000);
+    expect(await photoStorage.readPhotoBase64('nora/1.jpg', 1000, 0.6)).toBe('/9j/2Q==');
+    expect(encodeJpeg).toHaveBeenCalledWith(PHOTO_URI, 1000, 0.6);
   });
 
   it('leaves no temporary file', async () => {

@@ -3,9 +3,13 @@ import pTimeout from 'p-timeout';
 import { MS_PER_SECOND } from '../constants/time';
 import { getDiaryEntry } from '../database/diaryEntryRepository';
 import { createDiaryDocument } from '../pdf/diaryDocument';
-import { logError } from '../utils/logError';
+import { readPrintCopy } from './readPrintCopy';
 
-const PRINT_COPY_MAX_SIDE_PX = 1000;
+/**
+ * Android's WebView loads a blank page, without an error, for HTML above 15.5 MB (20 MiB as a data
+ * URL). This limit on all photos of a part leaves the rest for its text.
+ */
+const MAX_TOTAL_BASE64_LENGTH = 12_000_000;
 const PHOTO_TIMEOUT_MS = 30 * MS_PER_SECOND;
 
 async function readEntries(database, entryIds, isCoverPhotoOnly) {
@@ -13,16 +17,6 @@ async function readEntries(database, entryIds, isCoverPhotoOnly) {
   return isCoverPhotoOnly
     ? entries.map((entry) => ({ ...entry, photos: entry.photos.slice(0, 1) }))
     : entries;
-}
-
-/** Resolves to null for a missing or unreadable file, so that one photo cannot stop an export. */
-async function readPrintCopy(photoStorage, path) {
-  try {
-    return await photoStorage.readPhotoBase64(path, PRINT_COPY_MAX_SIDE_PX);
-  } catch (error) {
-    logError('readPhotoBase64', error);
-    return null;
-  }
 }
 
 /**
@@ -38,13 +32,16 @@ export function loadDiaryDocument(
     const entries = await readEntries(database, part.entryIds, isCoverPhotoOnly);
     const photos = entries.flatMap((entry) => entry.photos);
 
+    let remainingLength = MAX_TOTAL_BASE64_LENGTH;
     // One at a time, because each photo is decoded at full size.
     for (const [index, photo] of photos.entries()) {
       onProgress({ photoNumber: index + 1, photoCount: photos.length });
-      photo.base64 = await pTimeout(readPrintCopy(photoStorage, photo.path), {
+      const maxLength = remainingLength / (photos.length - index);
+      photo.base64 = await pTimeout(readPrintCopy(photoStorage, photo.path, maxLength), {
         milliseconds: PHOTO_TIMEOUT_MS,
         signal,
       });
+      remainingLength -= photo.base64?.length ?? 0;
     }
 
     return {

@@ -10,6 +10,7 @@ import { getDocumentText, listInlinePhotos } from '../../../test/helpers/readDoc
 import { advanceTime, pressButton, pressRadio } from '../../../test/userActions';
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../constants/time';
 import { logError } from '../../utils/logError';
+import { sumNumbers } from '../../utils/sumNumbers';
 
 async function openSlowPreview(entries, delayMs = MS_PER_SECOND) {
   const { services } = await renderDiaryExport(entries);
@@ -108,6 +109,32 @@ describe('a photo that cannot be read', () => {
     await pressButton('Try again');
 
     expect(listInlinePhotos(getPreviewHtml())).toHaveLength(2);
+  });
+});
+
+describe('photos that compress poorly', () => {
+  /** A print copy has 340,000 characters in the first format. Resolves to the shared lengths. */
+  async function shareDetailedPhotos(entries) {
+    const { services } = await renderDiaryExport(entries);
+    services.photoStorage.readPhotoBase64 = async (path, maxSidePx, quality) =>
+      'A'.repeat(Math.round(0.4 * maxSidePx ** 2 * quality));
+    await pressButton('Preview');
+    await pressButton('Share PDF');
+    const [{ html }] = services.pdfExporter.listShared();
+    return [...html.matchAll(/jpeg;base64,(A*)/g)].map(([, base64]) => base64.length);
+  }
+
+  it('keeps their quality in a small part', async () => {
+    const lengths = await shareDetailedPhotos(buildPhotoEntries(1, 2));
+
+    expect(lengths).toEqual([340_000, 340_000]);
+  });
+
+  it('compresses 80 of them until Android can print the part', async () => {
+    const lengths = await shareDetailedPhotos(buildPhotoEntries(8, 10));
+
+    expect(lengths).toHaveLength(80);
+    expect(sumNumbers(lengths)).toBeLessThanOrEqual(12_000_000);
   });
 });
 
