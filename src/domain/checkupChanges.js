@@ -29,18 +29,20 @@ export function buildReopenChange(item) {
   return { checkupId: item.id, doneDate: null, isSkipped: false };
 }
 
-/**
- * Marks the open items of `visit` as done. A dose stays open if it is booked for another day, or if
- * its last date had passed by then.
- */
+/** Returns the open items of `visit`, except doses that are booked for another day. */
+export function listRemainingItems(visit) {
+  return visit.items.filter((item) => isOpen(item) && item.date === visit.date);
+}
+
+/** Marks the remaining items as done. A dose stays open if its last date had passed by then. */
 export function buildVisitDoneChanges(visit, doneDate) {
-  return visit.items
-    .filter((item) => isOpen(item) && item.date === visit.date && !isAfterLastDate(item, doneDate))
+  return listRemainingItems(visit)
+    .filter((item) => !isAfterLastDate(item, doneDate))
     .map((item) => buildDoneChange(item, doneDate));
 }
 
 export function canMarkVisitDone(child, visit, today) {
-  const doneDate = getRecordDate(child, visit, today);
+  const doneDate = isOpen(visit) ? getRecordDate(child, visit, today) : today;
   return visit.state !== 'skipped' && buildVisitDoneChanges(visit, doneDate).length > 0;
 }
 

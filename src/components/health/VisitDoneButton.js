@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { listRemainingItems } from '../../domain/checkupChanges';
 import { isOpen } from '../../domain/visits';
 import { useCheckupActions } from '../../hooks/useCheckupActions';
 import { Button } from '../Button';
@@ -8,10 +9,11 @@ import { DoneDatePrompt } from './DoneDatePrompt';
 export function VisitDoneButton({ child, visit, ...buttonProps }) {
   const { t } = useTranslation();
   const { markVisitDone } = useCheckupActions(child);
+  const [firstRemainingItem] = listRemainingItems(visit);
   const markDone = (doneDate) => markVisitDone(visit, doneDate);
 
   return (
-    <DoneDatePrompt child={child} visit={visit} onChoose={markDone}>
+    <DoneDatePrompt child={child} visit={visit} item={firstRemainingItem} onChoose={markDone}>
       {(requestDoneDate) => (
         <Button
           variant="tonal"

@@ -3,13 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ROUTES } from '../../constants/routes';
-import { getRecordDate } from '../../domain/checkupChanges';
+import { getRecordDate, isDoneDateAmbiguous } from '../../domain/checkupChanges';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/formatDate';
 import { formatAppointment } from '../../i18n/formatVisit';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { ListRow } from '../ListRow';
+import { DoneDatePrompt } from './DoneDatePrompt';
 
 function LinkRow({ icon, accent, routeName, routeParams, ...rowProps }) {
   const navigation = useNavigation();
@@ -71,19 +72,24 @@ export function QuestionsRow({ child, visit, maxLineCount }) {
 export function MeasurementsRow({ child, visit }) {
   const { t } = useTranslation();
   const today = useToday();
-  const date = getRecordDate(child, visit, today);
+  const navigation = useNavigation();
+  const visitDate = getRecordDate(child, visit, today);
+  const title =
+    visitDate === today ? t('health.measurements.logToday') : t('health.measurements.logThatDay');
+  const openForm = (date) => navigation.navigate(ROUTES.growthForm, { childId: child.id, date });
 
   return (
-    <LinkRow
-      icon="scale-bathroom"
-      accent="growth"
-      title={
-        date === today ? t('health.measurements.logToday') : t('health.measurements.logThatDay')
-      }
-      subtitle={formatDate(date, today)}
-      routeName={ROUTES.growthForm}
-      routeParams={{ childId: child.id, date }}
-    />
+    <DoneDatePrompt child={child} visit={visit} onChoose={openForm}>
+      {(requestDate) => (
+        <ListRow
+          leading={<IconBadge icon="scale-bathroom" accent="growth" />}
+          title={title}
+          subtitle={!isDoneDateAmbiguous(visit, visit, today) && formatDate(visitDate, today)}
+          trailingIcon="chevron-right"
+          onPress={requestDate}
+        />
+      )}
+    </DoneDatePrompt>
   );
 }
 

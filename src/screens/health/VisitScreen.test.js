@@ -71,7 +71,7 @@ it.each([
 ])(
   'opens the growth form from the %s on a date up to today',
   async (label, rowLabel, expectedLabel) => {
-    await openVisit(label);
+    await openVisit(label, { records: { 'visit-6-weeks': { doneDate: '2026-12-11' } } });
 
     await pressButton(rowLabel);
 

@@ -42,3 +42,27 @@ it('reports a failed write after the date is chosen', async () => {
 
   expect(screen.getByText('That did not work. Please try again.')).toBeOnTheScreen();
 });
+
+it('asks when postponed doses were given', async () => {
+  const records = { 'visit-3-months': { doneDate: '2027-01-29' } };
+  const { readRecords } = await renderHealthTab({ now: NOW, records });
+  await pressButton(/^3-month visit, Done/);
+
+  await pressButton('Mark the rest done');
+  await pressButton('Today');
+
+  expect(await readRecords()).toMatchObject({
+    'visit-3-months': { doneDate: '2027-01-29' },
+    'six-in-one-1': { doneDate: '2027-02-03' },
+  });
+});
+
+it('asks for the date of the visit before logging its measurements', async () => {
+  await renderHealthTab({ now: NOW });
+  await pressButton(/^3-month visit, Around/);
+
+  await pressButton(/^Log that day’s measurements/);
+  await pressButton('Today');
+
+  expect(screen.getByRole('button', { name: 'Date: 3 February 2027' })).toBeOnTheScreen();
+});
