@@ -1,4 +1,5 @@
 import { addCalendarDays, isDateInRange } from '../utils/calendarDate';
+import { isAfterLastDate } from './vaccination';
 import { findNextVisit, isOpen, listPendingAttendances, sortByDate } from './visits';
 
 const RECENT_VISIT_DAYS = 30;
@@ -9,14 +10,19 @@ export function listOutstandingDoses(visit) {
   return isOpen(visit) ? [] : visit.doses.filter(isOpen);
 }
 
-function getSectionName(visit, today) {
+function getSectionName(visit, { today, isLastVisit }) {
   if (visit.date > today) {
     return 'later';
   }
-  if (listOutstandingDoses(visit).length > 0) {
+  const firstRecentDate = addCalendarDays(today, -RECENT_VISIT_DAYS);
+  const isRecent = visit.date >= firstRecentDate;
+  // A dose past its last date cannot be caught up, so it is listed only while that is recent.
+  const isListed = (dose) => isRecent || !isAfterLastDate(dose, firstRecentDate);
+  if (listOutstandingDoses(visit).some(isListed)) {
     return 'withOutstandingDoses';
   }
-  if (isOpen(visit) && visit.date >= addCalendarDays(today, -RECENT_VISIT_DAYS)) {
+  // No later visit supersedes the last one, so it stays until it is marked.
+  if (isOpen(visit) && (isRecent || isLastVisit)) {
     return 'recent';
   }
   return visit.doneDate === today ? 'doneToday' : 'earlier';
@@ -28,7 +34,8 @@ export function groupVisits(visits, today) {
   const sections = { recent: [], withOutstandingDoses: [], doneToday: [], earlier: [], later: [] };
   for (const visit of sortByDate(visits)) {
     if (visit !== next) {
-      sections[getSectionName(visit, today)].push(visit);
+      const isLastVisit = visit === visits.at(-1);
+      sections[getSectionName(visit, { today, isLastVisit })].push(visit);
     }
   }
   return { ...sections, next };
@@ -44,7 +51,7 @@ export function findVisitToPrepare({ recent, next }) {
   if (next?.appointmentAt) {
     return next;
   }
-  return recent.findLast(hasPendingQuestions) ?? next;
+  return recent.findLast(hasPendingQuestions) ?? next ?? recent.at(-1) ?? null;
 }
 
 /** Returns the first pending attendance from `today` to 7 days ahead, or null. */

@@ -72,5 +72,8 @@ test('rotavirus dose past its last date', async ({ app, captureScreen }) => {
 
 test('health tab after the last visit', async ({ app, captureScreen }) => {
   await openWithoutRecords(app, '2022-03-01');
+  await captureScreen('health-last-visit-open');
+  await app.pressButton(`${app.t('health.states.checkup.skipped')},`);
+  await app.page.getByText(app.t('health.finished.title')).waitFor();
   await captureScreen('health-finished', { isFullHeight: true });
 });

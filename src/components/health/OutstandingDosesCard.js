@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { canEditDoseAppointment } from '../../domain/vaccination';
+import { canEditDoseAppointment, isAfterLastDate } from '../../domain/vaccination';
 import { listOutstandingDoses } from '../../domain/visitSections';
 import { useToday } from '../../hooks/useToday';
 import { ListCard } from '../ListCard';
@@ -14,7 +14,8 @@ export function OutstandingDosesCard({ child, visit }) {
   const { t } = useTranslation();
   const today = useToday();
   const doses = listOutstandingDoses(visit);
-  const detail = t('health.outstandingCount', { count: doses.length });
+  const count = doses.filter((dose) => !isAfterLastDate(dose, today)).length;
+  const detail = count > 0 && t('health.outstandingCount', { count });
 
   return (
     <ListCard>

@@ -35,7 +35,7 @@ export function VisitRow({ child, visit, accent, detail, isCardHeader = false })
       }
       onPress={() => navigation.navigate(ROUTES.visit, { childId: child.id, visitId: visit.id })}
     >
-      {isCardHeader && <Tag label={detail} accent={accent} style={styles.tag} />}
+      {isCardHeader && Boolean(detail) && <Tag label={detail} accent={accent} style={styles.tag} />}
       {!isCardHeader && Boolean(detail) && (
         <AppText variant="captionStrong" color={accent}>
           {detail}

@@ -45,9 +45,8 @@ export function VisitSections({ child, visits }) {
       {doneToday.map((visit) => (
         <DoneVisitCard key={visit.id} child={child} visit={visit} />
       ))}
-      {next ? (
-        <NextVisitCard key={next.id} child={child} visit={next} />
-      ) : (
+      {next && <NextVisitCard key={next.id} child={child} visit={next} />}
+      {!visitToPrepare && (
         <EmptyState
           illustration={<SchoolBagIllustration />}
           title={t('health.finished.title')}

@@ -62,7 +62,10 @@ describe('the next visit', () => {
   });
 
   it('is replaced by a closing message after the last visit', async () => {
-    await renderHealthTab({ children: [buildChild({ birthDate: '2022-03-01' })] });
+    await renderHealthTab({
+      children: [buildChild({ birthDate: '2022-03-01' })],
+      records: { 'visit-4-years': { doneDate: '2026-05-04' } },
+    });
 
     expect(screen.getByRole('heading', { name: 'Next stop is school' })).toBeOnTheScreen();
   });

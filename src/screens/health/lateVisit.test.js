@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildChild } from '../../../test/builders/buildChild';
 import { renderHealthTab } from '../../../test/drivers/healthDriver';
 import { pressButton } from '../../../test/userActions';
 
@@ -65,4 +66,43 @@ it('asks for the date of the visit before logging its measurements', async () =>
   await pressButton('Today');
 
   expect(screen.getByRole('button', { name: 'Date: 3 February 2027' })).toBeOnTheScreen();
+});
+
+describe('an open 4-year visit, three months after its computed date', () => {
+  beforeEach(() =>
+    renderHealthTab({
+      children: [buildChild({ birthDate: '2022-10-08' })],
+      records: { 'visit-4-years': { questionsText: 'Stammer?' } },
+    }),
+  );
+
+  it('keeps its questions on the tab', () => {
+    expect(screen.getByText('Stammer?')).toBeOnTheScreen();
+  });
+
+  it('is not followed by the closing message', () => {
+    expect(screen.queryByText('Next stop is school')).toBeNull();
+  });
+});
+
+describe('a rotavirus dose past its last date', () => {
+  const NOTICE = /^The last date for the rotavirus dose was/;
+  const records = {
+    'visit-3-months': { doneDate: '2027-02-22' },
+    'six-in-one-1': { doneDate: '2027-02-22' },
+    'pneumococcal-1': { doneDate: '2027-02-22' },
+  };
+
+  it('has a notice instead of counting as remaining', async () => {
+    await renderHealthTab({ now: '2027-02-23T12:00', records });
+
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+    expect(screen.queryByText('1 vaccine remaining')).toBeNull();
+  });
+
+  it('leaves the tab 30 days after the visit', async () => {
+    await renderHealthTab({ now: '2027-03-25T12:00', records });
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
 });
