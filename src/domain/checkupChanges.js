@@ -1,6 +1,7 @@
 /** A change is `{ checkupId, ...fields }` and names only the record fields that it replaces. */
 import { getEarliestDate } from '../utils/calendarDate';
-import { trimToNull } from '../utils/text';
+import { countCodePoints, trimToNull } from '../utils/text';
+import { MAX_QUESTIONS_LENGTH } from './checkupSchemas';
 import { getMaxRecordDate } from './fieldSchemas';
 import { isAfterLastDate } from './vaccination';
 import { isOpen } from './visits';
@@ -46,11 +47,21 @@ export function canMarkVisitDone(child, visit, today) {
   return visit.state !== 'skipped' && buildVisitDoneChanges(visit, doneDate).length > 0;
 }
 
+/** Returns the changes that add the questions of `visit` to those of `nextVisit`, if they fit. */
+export function buildQuestionCopyChanges(visit, nextVisit) {
+  const questionsText = [visit.questionsText, nextVisit.questionsText].filter(Boolean).join('\n');
+  const canCopy =
+    visit.questionsText !== null && countCodePoints(questionsText) <= MAX_QUESTIONS_LENGTH;
+  return canCopy ? [{ checkupId: nextVisit.id, questionsText }] : [];
+}
+
 /** Returns the changes that revert `changes`. `items` holds the state from before them. */
 export function buildUndoChanges(items, changes) {
-  return changes.map(({ checkupId }) => {
-    const { doneDate, state } = items.find(({ id }) => id === checkupId);
-    return { checkupId, doneDate, isSkipped: state === 'skipped' };
+  return changes.map(({ checkupId, ...changedFields }) => {
+    const { doneDate, state, questionsText } = items.find(({ id }) => id === checkupId);
+    return 'questionsText' in changedFields
+      ? { checkupId, questionsText }
+      : { checkupId, doneDate, isSkipped: state === 'skipped' };
   });
 }
 

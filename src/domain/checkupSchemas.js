@@ -5,7 +5,7 @@ import { createRecordDateSchema, createTextSchema, noteSchema } from './fieldSch
 
 export const ITEM_STATES = ['open', 'done', 'skipped'];
 
-const MAX_QUESTIONS_LENGTH = 2000;
+export const MAX_QUESTIONS_LENGTH = 2000;
 const INITIAL_APPOINTMENT_HOUR = 10;
 
 export function createCompletionSchema({ birthDate, today, storedDate }) {

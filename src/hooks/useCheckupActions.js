@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useShowSnackbar } from '../context/SnackbarContext';
 import {
   buildDoneChange,
+  buildQuestionCopyChanges,
   buildReopenChange,
   buildSkipChange,
   buildUndoChanges,
   buildVisitDoneChanges,
 } from '../domain/checkupChanges';
+import { isOpen } from '../domain/visits';
 import { localizeText } from '../i18n/i18n';
 import { useUpdateCheckupRecordsMutation } from '../store/checkupEndpoints';
 import { useQuickAction } from './useQuickAction';
@@ -44,14 +46,18 @@ export function useCheckupActions(child) {
       const changes = buildVisitDoneChanges(visit, doneDate);
       applyChanges(visit.items, changes, formatMessage('health.marked.done', visit));
     },
-    /** The doses stay open, because a visit that was not held does not cancel its vaccines. */
-    skipVisit(visit) {
+    /** The doses stay open, and the questions are copied to `nextVisit`, which may be null. */
+    skipVisit(visit, nextVisit) {
       const message = formatMessage('health.marked.skipped', visit);
-      applyChanges(visit.items, [buildSkipChange(visit)], message);
+      const copyChanges = nextVisit ? buildQuestionCopyChanges(visit, nextVisit) : [];
+      const items = [visit, nextVisit].filter(Boolean);
+      applyChanges(items, [buildSkipChange(visit), ...copyChanges], message);
     },
     markEarlierVisitsDone(visits) {
       const items = visits.flatMap((visit) => visit.items);
-      const changes = visits.flatMap((visit) => buildVisitDoneChanges(visit, visit.date));
+      const changes = visits
+        .filter(isOpen)
+        .flatMap((visit) => buildVisitDoneChanges(visit, visit.date));
       applyChanges(items, changes, t('health.marked.earlier', { name: child.name }));
     },
   };

@@ -34,8 +34,8 @@ function DoseLine({ dose, today }) {
   );
 }
 
-/** Offers Done, New date and Not held for an open visit of the last 30 days. */
-export function RecentVisitCard({ child, visit }) {
+/** Offers Done, New date and Not held for an open visit whose date has passed. */
+export function RecentVisitCard({ child, visit, nextVisit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { skipVisit } = useCheckupActions(child);
@@ -79,7 +79,7 @@ export function RecentVisitCard({ child, visit }) {
         <Button {...getButtonProps(t('health.newDate'))} onPress={openAppointmentForm} />
         <Button
           {...getButtonProps(t('health.states.checkup.skipped'))}
-          onPress={() => skipVisit(visit)}
+          onPress={() => skipVisit(visit, nextVisit)}
         />
       </View>
       {expiredDose && <AgeLimitNotice dose={expiredDose} />}

@@ -7,6 +7,8 @@ import { getRecordDate, isDoneDateAmbiguous } from '../../domain/checkupChanges'
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/formatDate';
 import { formatAppointment } from '../../i18n/formatVisit';
+import { localizeText } from '../../i18n/i18n';
+import { joinWithComma } from '../../utils/text';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { ListRow } from '../ListRow';
@@ -48,17 +50,19 @@ export function AppointmentRow({ child, visit }) {
 }
 
 /** Shows the questions in full unless `maxLineCount` is set. */
-export function QuestionsRow({ child, visit, maxLineCount }) {
+export function QuestionsRow({ child, visit, hasVisitLabel = false, maxLineCount }) {
   const { t } = useTranslation();
   const title = t('health.questions.title');
+  const subtitle = hasVisitLabel && localizeText(visit.label);
   const text = visit.questionsText ?? t('health.questions.emptyHint');
 
   return (
     <LinkRow
-      aria-label={`${title}, ${text}`}
+      aria-label={joinWithComma([title, subtitle, text])}
       icon="chat-question-outline"
       accent="food"
       title={title}
+      subtitle={subtitle}
       routeName={ROUTES.questionsForm}
       routeParams={{ childId: child.id, visitId: visit.id }}
     >

@@ -37,7 +37,7 @@ export function VisitSections({ child, visits }) {
   return (
     <RepeatedTapGuard layoutKey={removableRowCount} style={styles.column}>
       {recent.map((visit) => (
-        <RecentVisitCard key={visit.id} child={child} visit={visit} />
+        <RecentVisitCard key={visit.id} child={child} visit={visit} nextVisit={next} />
       ))}
       {withOutstandingDoses.map((visit) => (
         <OutstandingDosesCard key={visit.id} child={child} visit={visit} />
@@ -55,7 +55,14 @@ export function VisitSections({ child, visits }) {
       )}
       {next && <ReminderOffer />}
       <ListCard>
-        {visitToPrepare && <QuestionsRow child={child} visit={visitToPrepare} maxLineCount={2} />}
+        {visitToPrepare && (
+          <QuestionsRow
+            child={child}
+            visit={visitToPrepare}
+            hasVisitLabel={recent.length > 0}
+            maxLineCount={2}
+          />
+        )}
         <VisitSummaryRow child={child} visit={visitToPrepare} />
       </ListCard>
       {earlier.length > 0 && <EarlierVisits child={child} visits={earlier} />}

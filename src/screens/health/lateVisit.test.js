@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildChild } from '../../../test/builders/buildChild';
 import { renderHealthTab } from '../../../test/drivers/healthDriver';
-import { pressButton } from '../../../test/userActions';
+import { advanceTime, pressButton } from '../../../test/userActions';
 
 /** Five days after the computed date of the 3-month visit. */
 const NOW = '2027-02-03T12:00';
@@ -10,7 +10,34 @@ const NOW = '2027-02-03T12:00';
 it('keeps the questions for a visit on the tab after its computed date', async () => {
   await renderHealthTab({ now: NOW, records: { 'visit-3-months': { questionsText: 'Sleep?' } } });
 
-  expect(screen.getByRole('button', { name: 'Your questions, Sleep?' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Your questions, 3-month visit, Sleep?' }),
+  ).toBeOnTheScreen();
+});
+
+describe('the questions of a visit that was not held', () => {
+  const records = {
+    'visit-3-months': { questionsText: 'Sleep?' },
+    'visit-4-months': { questionsText: 'Porridge?' },
+  };
+
+  it('are added to those of the next visit', async () => {
+    await renderHealthTab({ now: NOW, records });
+
+    await pressButton('Not held, 3-month visit');
+
+    expect(screen.getByText('Sleep?\nPorridge?')).toBeOnTheScreen();
+  });
+
+  it('are removed from the next visit by Undo', async () => {
+    const { readRecords } = await renderHealthTab({ now: NOW, records });
+    await pressButton('Not held, 3-month visit');
+    await advanceTime(1000);
+
+    await pressButton('Undo');
+
+    expect(await readRecords()).toMatchObject(records);
+  });
 });
 
 it('dates a visit and its doses today when that is the answer', async () => {
@@ -104,5 +131,16 @@ describe('a rotavirus dose past its last date', () => {
     await renderHealthTab({ now: '2027-03-25T12:00', records });
 
     expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+
+  it('is not marked as given with the earlier visits', async () => {
+    const { readRecords } = await renderHealthTab({
+      now: '2027-03-25T12:00',
+      records: { ...records, 'visit-3-months': { doneDate: '2027-01-29' } },
+    });
+
+    await pressButton('Mark earlier visits done');
+
+    expect(await readRecords()).not.toHaveProperty('rotavirus-2');
   });
 });
