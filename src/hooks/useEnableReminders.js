@@ -17,6 +17,6 @@ export function useEnableReminders() {
   return useQuickAction(async (settingsChanges) => {
     await reminderScheduler.requestPermission();
     dispatch(recheckReminderPermission());
-    await updateSettings(settingsChanges);
+    await updateSettings({ ...settingsChanges, isReminderOfferDismissed: true });
   });
 }

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 
+import { MS_PER_HOUR } from '../constants/time';
 import { listCheckupRecords } from '../database/checkupRecordRepository';
 import { listChildren } from '../database/childRepository';
 import { planReminders } from '../domain/planReminders';
@@ -13,6 +14,8 @@ import { selectSettings, settingsChanged } from './settingsSlice';
 import { appActivated } from './todaySlice';
 
 const UNRELATED_SETTING_KEYS = ['activeChildId', 'theme'];
+/** Android batches alarms, so a reminder can still be pending after its time. */
+const MAX_DELIVERY_DELAY_MS = 2 * MS_PER_HOUR;
 
 function isReminderSettingChange(action) {
   return (
@@ -21,18 +24,23 @@ function isReminderSettingChange(action) {
   );
 }
 
-async function rescheduleReminders({ database, reminderScheduler }, settings) {
+async function rescheduleReminders({ database, reminderScheduler }, { settings, hasInputChanged }) {
   const children = await listChildren(database);
   const recordLists = await Promise.all(
     children.map((child) => listCheckupRecords(database, child.id)),
   );
+  const inputs = { children, checkupRecords: recordLists.flat(), settings };
 
-  await reminderScheduler.cancelAll();
+  const [firstReminder] = planReminders({ ...inputs, now: Date.now() - MAX_DELIVERY_DELAY_MS });
+  const mayBeUndelivered = firstReminder?.fireAt <= Date.now();
+  // A past reminder cannot be scheduled again. `schedule` replaces the future ones by id.
+  if (hasInputChanged || !mayBeUndelivered) {
+    await reminderScheduler.cancelAll();
+  }
   if (!(await reminderScheduler.hasPermission())) {
     return;
   }
-  const checkupRecords = recordLists.flat();
-  for (const reminder of planReminders({ children, checkupRecords, settings, now: Date.now() })) {
+  for (const reminder of planReminders({ ...inputs, now: Date.now() })) {
     const { title, body } = formatReminder(reminder);
     await reminderScheduler
       .schedule(reminder.id, new Date(reminder.fireAt), title, body)
@@ -55,7 +63,12 @@ export function createReminderListener() {
     ),
     effect: (action, { extra, getState }) =>
       mutex
-        .runExclusive(() => rescheduleReminders(extra, selectSettings(getState())))
+        .runExclusive(() =>
+          rescheduleReminders(extra, {
+            settings: selectSettings(getState()),
+            hasInputChanged: !appActivated.match(action),
+          }),
+        )
         .catch((error) => logError('rescheduleReminders', error)),
   };
 }

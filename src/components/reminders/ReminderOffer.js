@@ -17,12 +17,7 @@ export function ReminderOffer() {
   const enableReminders = useEnableReminders();
 
   const declineOffer = () => updateSettings({ isReminderOfferDismissed: true });
-  const acceptOffer = () =>
-    enableReminders({
-      checkupReminders: true,
-      milestoneReminders: true,
-      isReminderOfferDismissed: true,
-    });
+  const acceptOffer = () => enableReminders({ checkupReminders: true, milestoneReminders: true });
 
   if (checkupReminders) {
     return <ReminderPermissionNotice />;

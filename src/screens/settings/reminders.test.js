@@ -49,6 +49,16 @@ describe('the offer on the Health tab', () => {
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
+
+  it('does not return after reminders were turned on and off in Settings', async () => {
+    await pressTab('Settings');
+    await pressSwitch('Health-centre visit');
+    await pressSwitch('Health-centre visit');
+
+    await pressTab('Health');
+
+    expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
 });
 
 describe('with milestone reminders on', () => {
@@ -66,6 +76,12 @@ describe('with milestone reminders on', () => {
         body: '“Discovering hands” begins in 3 days. See what it may bring.',
       },
     ]);
+  });
+
+  it('keeps a due reminder that has not been delivered when the app opens', async () => {
+    await app.resumeApp('2027-01-26T09:05');
+
+    expect(scheduler.advanceClockTo(new Date('2027-01-26T10:00'))).toHaveLength(1);
   });
 
   it('follows a change of language', async () => {
