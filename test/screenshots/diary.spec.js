@@ -65,7 +65,9 @@ test('diary form and draft', async ({ app, captureScreen }) => {
   await captureScreen('diary-form-photos', { isFullHeight: true });
   await app.pressButton(app.t('diary.photoPosition', { number: 2, total: 5 }));
   await captureScreen('diary-form-photo-menu');
-  await app.pressButton(app.t('common.close'));
+  await app.pressButton(app.t('diary.removePhoto'));
+  await captureScreen('diary-form-photo-removal');
+  await app.pressButton(app.t('common.cancel'));
   await app.pressButton(app.t('common.back'));
   await captureScreen('diary-form-leave');
   await app.pressButton(app.t('discard.keepDraft'));

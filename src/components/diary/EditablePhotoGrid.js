@@ -6,6 +6,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { isPhotoImported } from '../../domain/diaryPhoto';
 import { Icon } from '../Icon';
 import { ActionSheet } from '../overlay/ActionSheet';
+import { ConfirmDialog } from '../overlay/ConfirmDialog';
 import { DiaryPhoto } from './DiaryPhoto';
 import { PhotoBadge } from './PhotoBadge';
 import { PhotoGrid, PhotoTile } from './PhotoGrid';
@@ -47,19 +48,20 @@ function EditablePhoto({ photo, label, isCover, isImporting, onPress }) {
 export function EditablePhotoGrid({ photos, isImporting, onChange }) {
   const { t } = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState(null);
-  const otherPhotos = photos.filter((_, index) => index !== selectedIndex);
+  const [removalIndex, setRemovalIndex] = useState(null);
+  const omitPhoto = (photoIndex) => photos.filter((_, index) => index !== photoIndex);
   const getLabel = (index) => t('diary.photoPosition', { number: index + 1, total: photos.length });
 
   const coverAction = {
     label: t('diary.makeCover'),
     icon: 'star-outline',
-    onPress: () => onChange([photos[selectedIndex], ...otherPhotos]),
+    onPress: () => onChange([photos[selectedIndex], ...omitPhoto(selectedIndex)]),
   };
   const removeAction = {
     label: t('diary.removePhoto'),
     icon: 'trash-can-outline',
     isDestructive: true,
-    onPress: () => onChange(otherPhotos),
+    onPress: () => setRemovalIndex(selectedIndex),
   };
 
   return (
@@ -81,6 +83,15 @@ export function EditablePhotoGrid({ photos, isImporting, onChange }) {
           title={getLabel(selectedIndex)}
           actions={selectedIndex === 0 ? [removeAction] : [coverAction, removeAction]}
           onClose={() => setSelectedIndex(null)}
+        />
+      )}
+      {removalIndex !== null && (
+        <ConfirmDialog
+          title={t('diary.removePhotoTitle')}
+          message={t('diary.removePhotoMessage')}
+          confirmLabel={t('diary.removePhotoConfirm')}
+          onConfirm={() => onChange(omitPhoto(removalIndex))}
+          onClose={() => setRemovalIndex(null)}
         />
       )}
     </>

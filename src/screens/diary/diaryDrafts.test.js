@@ -130,12 +130,24 @@ it('deletes a restored draft and its files on discard', async () => {
   expect(app.services.photoStorage.listPaths()).toEqual([]);
 });
 
+it('keeps the files of a new photo when its removal is cancelled', async () => {
+  const app = await renderNewEntryForm();
+  await addLibraryPhotos(app, 1);
+  await pressButton(/^Photo 1 of 1/);
+  await pressButton('Remove photo');
+
+  await pressButton('Cancel');
+
+  expect(app.services.photoStorage.listPaths()).toHaveLength(2);
+});
+
 it('changes nothing when an edit is discarded', async () => {
   const entry = buildDiaryEntry({ photos: [buildDiaryPhoto({ id: 'a' })] });
   const app = await renderEditForm(entry);
   await typeText('Title', 'Two smiles');
   await pressButton(/^Photo 1 of 1/);
   await pressButton('Remove photo');
+  await pressButton('Remove');
   await addLibraryPhotos(app, 1);
 
   await leaveForm('Discard');

@@ -75,6 +75,7 @@ it('deletes the files of a removed photo on save', async () => {
   const { services } = await renderEditForm(ENTRY);
   await pressButton('Photo 1 of 2, Cover');
   await pressButton('Remove photo');
+  await pressButton('Remove');
 
   await pressButton('Save');
 
@@ -166,6 +167,7 @@ describe('when the first of two photos fails', () => {
     const app = await renderFailedImport();
     await pressButton('Photo 1 of 2, Not added');
     await pressButton('Remove photo');
+    await pressButton('Remove');
 
     await pressButton('Save');
 
