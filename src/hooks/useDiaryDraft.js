@@ -18,6 +18,7 @@ export function useDiaryDraft({ form, childId, entryId }) {
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const [mutex] = useState(() => new Mutex());
   const isOpenRef = useRef(true);
+  const queuedWriteRef = useRef(null);
 
   useEffect(() => {
     isOpenRef.current = true;
@@ -42,16 +43,21 @@ export function useDiaryDraft({ form, childId, entryId }) {
 
   /** Never rejects. Resolves to true if the current values were stored. */
   function writeDraft() {
-    return runWhileOpen(async () => {
+    // A write reads the values when it starts, so one queued write covers every change until then.
+    queuedWriteRef.current ??= runWhileOpen(async () => {
+      queuedWriteRef.current = null;
       const { error } = await saveDraft(buildDraft());
       setHasWriteFailed(Boolean(error));
       return !error;
     });
+    return queuedWriteRef.current;
   }
 
   /** For a form whose changes were all reverted. Never rejects, and the draft stays open. */
   function clearDraft() {
     const unchangedDraft = buildDraft();
+    // A later change needs a write that runs after this deletion.
+    queuedWriteRef.current = null;
     return runWhileOpen(() => discardDraft(unchangedDraft));
   }
 

@@ -119,6 +119,35 @@ it('ignores a draft write that was queued behind the save', async () => {
   expect(await listDiaryDrafts(database)).toEqual([]);
 });
 
+describe('while a draft write is slow', () => {
+  async function typeDuringWrite(texts) {
+    const { database, services } = await renderNewEntryForm();
+    const connection = await services.openDatabase();
+    const transactionSpy = jest.spyOn(connection, 'withTransactionAsync');
+    const resumeWrite = suspendNextCall(connection, 'runAsync');
+    for (const text of texts) {
+      await typeText('Text', text);
+    }
+    await resumeWrite();
+    return { database, transactionSpy };
+  }
+
+  it('stores all further keystrokes in one write', async () => {
+    const { transactionSpy } = await typeDuringWrite(['B', 'Ba', 'Bat', 'Bath']);
+
+    expect(transactionSpy).toHaveBeenCalledTimes(2);
+  });
+
+  it.each([[['B', 'Ba', 'Bath']], [['S', 'Sw', '', 'Bath']]])(
+    'stores the last of %j',
+    async (texts) => {
+      const { database } = await typeDuringWrite(texts);
+
+      expect(await listDiaryDrafts(database)).toMatchObject([{ content: { body: 'Bath' } }]);
+    },
+  );
+});
+
 it('deletes a restored draft and its files on discard', async () => {
   const app = await renderTypedForm();
   await addLibraryPhotos(app, 2);
