@@ -26,6 +26,6 @@ export const ROUTES = {
   visitSummary: 'VisitSummary', // { childId, visitId? }
   checkupForm: 'CheckupForm', // { childId, checkupId }
   appointmentForm: 'AppointmentForm', // { childId, checkupId }
-  questionsForm: 'QuestionsForm', // { childId, visitId }
+  questionsForm: 'QuestionsForm', // { childId, checkupId }
   about: 'About',
 };

@@ -10,11 +10,11 @@ import { useHideSnackbarOnPush } from './useHideSnackbarOnPush';
 const Stack = createStackNavigator();
 
 /**
- * A tapped reminder opens above a form and can lead back to the same entry. With an id, the open
+ * A tapped reminder opens above a form and can lead back to the same record. With an id, the open
  * form comes to the front; a second form would later be overwritten by the first.
  */
-function getEntryId({ params }) {
-  return params.entryId;
+function getRecordId({ params: { childId, entryId, checkupId } }) {
+  return checkupId ? `${childId}/${checkupId}` : entryId;
 }
 
 export function RootStack({ hasChildren }) {
@@ -47,16 +47,25 @@ export function RootStack({ hasChildren }) {
           <Stack.Screen
             name={ROUTES.diaryForm}
             getComponent={SCREEN_LOADERS.diaryForm}
-            getId={getEntryId}
+            getId={getRecordId}
           />
           <Stack.Screen name={ROUTES.photoViewer} getComponent={SCREEN_LOADERS.photoViewer} />
           <Stack.Screen name={ROUTES.visit} getComponent={SCREEN_LOADERS.visit} />
-          <Stack.Screen name={ROUTES.checkupForm} getComponent={SCREEN_LOADERS.checkupForm} />
+          <Stack.Screen
+            name={ROUTES.checkupForm}
+            getComponent={SCREEN_LOADERS.checkupForm}
+            getId={getRecordId}
+          />
           <Stack.Screen
             name={ROUTES.appointmentForm}
             getComponent={SCREEN_LOADERS.appointmentForm}
+            getId={getRecordId}
           />
-          <Stack.Screen name={ROUTES.questionsForm} getComponent={SCREEN_LOADERS.questionsForm} />
+          <Stack.Screen
+            name={ROUTES.questionsForm}
+            getComponent={SCREEN_LOADERS.questionsForm}
+            getId={getRecordId}
+          />
           <Stack.Screen name={ROUTES.diaryExport} getComponent={SCREEN_LOADERS.diaryExport} />
           <Stack.Screen name={ROUTES.diaryPreview} getComponent={SCREEN_LOADERS.diaryPreview} />
           <Stack.Screen name={ROUTES.visitSummary} getComponent={SCREEN_LOADERS.visitSummary} />

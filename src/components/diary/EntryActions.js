@@ -27,6 +27,18 @@ export function EntryActions({ entry }) {
     navigation.navigate(ROUTES.diaryForm, { childId: entry.childId, entryId: entry.id });
   }
 
+  /** A tapped reminder can lead here from above the entry's form, which would save it again. */
+  function requestDeletion() {
+    const isFormOpen = navigation
+      .getState()
+      .routes.some(({ name, params }) => name === ROUTES.diaryForm && params.entryId === entry.id);
+    if (isFormOpen) {
+      showSnackbar(t('diary.errors.formIsOpen'));
+    } else {
+      setIsConfirming(true);
+    }
+  }
+
   async function confirmDeletion() {
     await deleteEntry(entry.id).unwrap();
     showSnackbar(t('diary.deleted'));
@@ -39,7 +51,7 @@ export function EntryActions({ entry }) {
         isRaised
         icon="trash-can-outline"
         label={t('common.delete')}
-        onPress={() => setIsConfirming(true)}
+        onPress={requestDeletion}
       />
       <IconButton isRaised icon="pencil-outline" label={t('common.edit')} onPress={openForm} />
       {isConfirming && (

@@ -64,7 +64,7 @@ export function QuestionsRow({ child, visit, hasVisitLabel = false, maxLineCount
       title={title}
       subtitle={subtitle}
       routeName={ROUTES.questionsForm}
-      routeParams={{ childId: child.id, visitId: visit.id }}
+      routeParams={{ childId: child.id, checkupId: visit.id }}
     >
       <AppText variant="label" color="textMuted" numberOfLines={maxLineCount}>
         {text}

@@ -116,6 +116,16 @@ describe('after a reminder has opened the milestone above a form', () => {
     expect(screen.getAllByLabelText('Title', { includeHiddenElements: true })).toHaveLength(1);
   });
 
+  it('does not delete the entry that the form is editing', async () => {
+    const app = await renderEditForm(buildDiaryEntry({ milestoneId: 2 }));
+    await tapReminder(app, REMINDER_ID);
+    await pressButton(/^A real smile/);
+
+    await pressButton('Delete');
+
+    expect(screen.getByText(/^You are editing this entry/)).toBeOnTheScreen();
+  });
+
   it('keeps a separate draft for each new entry', async () => {
     const app = await renderNewEntryForm();
     await typeText('Title', 'First');

@@ -12,10 +12,10 @@ import { trimToNull } from '../../utils/text';
 
 export function QuestionsFormScreen({ route }) {
   const { t } = useTranslation();
-  const { childId, visitId } = route.params;
+  const { childId, checkupId } = route.params;
 
   return (
-    <VisitItemLoader childId={childId} checkupId={visitId} title={t('health.questions.title')}>
+    <VisitItemLoader childId={childId} checkupId={checkupId} title={t('health.questions.title')}>
       {({ child, visit }) => <QuestionsForm child={child} visit={visit} />}
     </VisitItemLoader>
   );

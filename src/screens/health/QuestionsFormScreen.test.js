@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderHealthTab } from '../../../test/drivers/healthDriver';
-import { pressButton, typeText } from '../../../test/userActions';
+import { pressButton, tapReminder, typeText } from '../../../test/userActions';
 
 const FIELD_LABEL = 'What would you like to ask?';
 
@@ -36,4 +36,14 @@ it('rejects 2,001 characters', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('alert', { name: /2,000 characters or fewer/ })).toBeOnTheScreen();
+});
+
+it('is reused when a tapped reminder leads to the same questions', async () => {
+  const app = await openQuestionsForm();
+  await typeText(FIELD_LABEL, 'Sleep? Rash?');
+  await tapReminder(app, 'visit:nora:visit-3-months:lead');
+
+  await pressButton('Your questions, Sleep?');
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Sleep? Rash?');
 });

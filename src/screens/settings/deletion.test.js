@@ -73,6 +73,23 @@ describe.each([
     expect(connection.exportFileBytes().toString('latin1').match(/nora/gi)).toBeNull();
   });
 
+  // The in-memory database has no write-ahead log whose bytes could be read.
+  it('rewrites the database file, then empties the write-ahead log', async () => {
+    const connection = await app.services.openDatabase();
+    const statements = [];
+    for (const methodName of ['runAsync', 'getFirstAsync']) {
+      const method = connection[methodName];
+      connection[methodName] = (sql, parameters) => {
+        statements.push(sql);
+        return method(sql, parameters);
+      };
+    }
+
+    await pressButton(confirmLabel);
+
+    expect(statements.join(';')).toMatch(/DELETE FROM children.*VACUUM.*checkpoint\(TRUNCATE\)/s);
+  });
+
   it('dismisses delivered reminders', async () => {
     app.services.reminderScheduler.advanceClockTo(new Date('2027-01-27T10:00'));
 
