@@ -4,6 +4,7 @@ import { getMinutes } from 'date-fns/getMinutes';
 
 import { MS_PER_HOUR } from '../constants/time';
 import { addCalendarDays, toCalendarDate, toInstant } from '../utils/calendarDate';
+import { getSleepDurationError } from './sleepSchema';
 
 /** A time this close ahead is an input error, which validation reports, rather than yesterday. */
 const FUTURE_TOLERANCE_MS = MS_PER_HOUR;
@@ -36,6 +37,14 @@ export function inferCorrectedInstant(instant, previousInstant) {
   return candidates.find(isWithinCorrectionLimit) ?? instant;
 }
 
+/** Returns the occurrence of the clock time of `instant` that is nearest to `reference`. */
+export function inferNearestInstant(instant, reference) {
+  // The first of two equally near candidates wins, which keeps the day of `reference`.
+  const candidates = [0, -1, 1].map((dayOffset) => moveToDay(instant, reference, dayOffset));
+  const distances = candidates.map((candidate) => Math.abs(candidate - reference));
+  return candidates[distances.indexOf(Math.min(...distances))];
+}
+
 /** Returns `start` on the day of `end`, or on the evening before if that gives a night's sleep. */
 function inferSleepStart(start, end) {
   const previousDayStart = moveToDay(start, end, -1);
@@ -63,4 +72,11 @@ export function inferSleepDates({ start, end }, { anchor, now }) {
     default:
       return { start, end };
   }
+}
+
+/** For an edit of a stored sleep: infers the date of its end, unless only the present one is valid. */
+export function inferCorrectedSleepDates({ start, end }) {
+  const inferredDates = inferSleepDates({ start, end }, { anchor: 'start' });
+  const candidates = [inferredDates, { start, end }];
+  return candidates.find((dates) => getSleepDurationError(dates) === null) ?? inferredDates;
 }

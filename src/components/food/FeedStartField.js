@@ -31,7 +31,7 @@ export function FeedStartField({ child, values }) {
       name="start"
       label={t('food.start')}
       child={child}
-      hasShortcuts
+      onPickShortcut={(start) => setFormValues({ start })}
       onPickDate={changeDate}
       onPickTime={changeTime}
     />

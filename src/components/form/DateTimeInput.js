@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { setClockTime } from '../../domain/logTime';
 import { useToday } from '../../hooks/useToday';
 import { formatRelativeDate, formatTime } from '../../i18n/formatDate';
 import { toCalendarDate, toInstant } from '../../utils/calendarDate';
@@ -20,10 +21,16 @@ export function DateTimeInput({ label, value, minDate, maxDate, hasError, onChan
   const date = toCalendarDate(value);
   const timeLabel = t('common.timeOf', { label });
 
-  function changeValue(newDate, newTime) {
-    // An unchanged selection keeps the exact instant: its seconds, and its side of a repeated hour.
-    if (newDate !== date || formatTime(newTime) !== formatTime(value)) {
-      onChange(toInstant(newDate, getHours(newTime), getMinutes(newTime)));
+  // An unchanged selection keeps the exact instant, including its seconds.
+  function changeDate(newDate) {
+    if (newDate !== date) {
+      onChange(toInstant(newDate, getHours(value), getMinutes(value)));
+    }
+  }
+
+  function changeTime(newTime) {
+    if (formatTime(newTime) !== formatTime(value)) {
+      onChange(setClockTime(value, getHours(newTime), getMinutes(newTime)));
     }
   }
 
@@ -36,7 +43,7 @@ export function DateTimeInput({ label, value, minDate, maxDate, hasError, onChan
         minDate={minDate}
         maxDate={maxDate}
         hasError={hasError}
-        onChange={(newDate) => changeValue(newDate, value)}
+        onChange={changeDate}
       />
       <PickerButton
         label={timeLabel}
@@ -50,7 +57,7 @@ export function DateTimeInput({ label, value, minDate, maxDate, hasError, onChan
           mode="time"
           title={timeLabel}
           initialValue={new Date(value)}
-          onChange={(newTime) => changeValue(date, newTime)}
+          onChange={changeTime}
           onClose={() => setIsTimeOpen(false)}
         />
       )}

@@ -5,7 +5,6 @@ import { SPACING } from '../../constants/theme';
 import { MS_PER_MINUTE } from '../../constants/time';
 import { getMinLogDate } from '../../domain/logFieldSchemas';
 import { floorToMinute } from '../../domain/logTime';
-import { useSetFormValues } from '../../hooks/useSetFormValues';
 import { useToday } from '../../hooks/useToday';
 import { formatTimeAgo } from '../../i18n/formatLog';
 import { getLatestDate, toCalendarDate } from '../../utils/calendarDate';
@@ -16,9 +15,8 @@ import { FormField } from '../form/FormField';
 
 const SHORTCUT_OFFSETS_MIN = [0, 15, 30];
 
-function InstantShortcuts({ name }) {
+function InstantShortcuts({ onPick }) {
   const { t } = useTranslation();
-  const setFormValues = useSetFormValues();
 
   return (
     <ChoiceRow>
@@ -26,9 +24,7 @@ function InstantShortcuts({ name }) {
         <ChoiceButton
           key={minutes}
           label={minutes === 0 ? t('log.now') : formatTimeAgo(minutes)}
-          onPress={() =>
-            setFormValues({ [name]: floorToMinute(Date.now()) - minutes * MS_PER_MINUTE })
-          }
+          onPress={() => onPick(floorToMinute(Date.now()) - minutes * MS_PER_MINUTE)}
         />
       ))}
     </ChoiceRow>
@@ -36,10 +32,10 @@ function InstantShortcuts({ name }) {
 }
 
 /**
- * Edits the instant `name` of a log. `onPickDate` and `onPickTime` receive the picked instant and
- * set the form's values, so that they can infer dates.
+ * Edits the instant `name` of a log. Each callback receives the picked instant and sets the form's
+ * values, so that it can infer dates. Without `onPickShortcut` there are no shortcuts.
  */
-export function InstantField({ name, label, child, hasShortcuts, onPickDate, onPickTime }) {
+export function InstantField({ name, label, child, onPickDate, onPickTime, onPickShortcut }) {
   const today = useToday();
 
   function handleChange(instant, previousInstant) {
@@ -61,7 +57,7 @@ export function InstantField({ name, label, child, hasShortcuts, onPickDate, onP
           />
         )}
       </FormField>
-      {hasShortcuts && <InstantShortcuts name={name} />}
+      {onPickShortcut && <InstantShortcuts onPick={onPickShortcut} />}
     </View>
   );
 }

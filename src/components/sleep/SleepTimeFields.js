@@ -12,23 +12,41 @@ import { InstantField } from '../log/InstantField';
 export function SleepTimeFields({ child, values, hasFixedStartDate }) {
   const { t } = useTranslation();
   const setFormValues = useSetFormValues();
-  // The `anchor` of inferSleepDates once a date is fixed: null, then 'start' or 'both'.
+  // The `anchor` of inferSleepDates once a date is fixed: null, then 'start', 'end' or 'both'.
   const fixedAnchorRef = useRef(hasFixedStartDate ? 'start' : null);
   const isNew = values.id === null;
+  const isStartDateKnown = () => !isNew || ['start', 'both'].includes(fixedAnchorRef.current);
 
-  function changeInterval(changes, defaultAnchor) {
-    const anchor = fixedAnchorRef.current ?? defaultAnchor;
-    setFormValues(inferSleepDates({ ...values, ...changes }, { anchor, now: Date.now() }));
+  function changeInterval(changes) {
+    const interval = { ...values, ...changes };
+    if (isNew || fixedAnchorRef.current) {
+      const anchor = fixedAnchorRef.current ?? 'now';
+      setFormValues(inferSleepDates(interval, { anchor, now: Date.now() }));
+    } else {
+      setFormValues(inferCorrectedSleepDates(interval));
+    }
+  }
+
+  function changeStartTime(start) {
+    const isDateInferred = !isNew && !fixedAnchorRef.current;
+    changeInterval({ start: isDateInferred ? inferNearestInstant(start, values.start) : start });
   }
 
   function changeStartDate(start) {
-    fixedAnchorRef.current ??= 'start';
+    const isEndFixed = ['end', 'both'].includes(fixedAnchorRef.current);
+    fixedAnchorRef.current = isEndFixed ? 'both' : 'start';
     changeInterval({ start });
   }
 
   function changeEndDate(end) {
-    fixedAnchorRef.current = 'both';
+    fixedAnchorRef.current = isStartDateKnown() ? 'both' : 'end';
     changeInterval({ end });
+  }
+
+  /** A shortcut gives an exact instant, so only an inferred start can move. */
+  function applyEndShortcut(end) {
+    const anchor = isStartDateKnown() ? 'both' : 'end';
+    setFormValues(inferSleepDates({ start: values.start, end }, { anchor }));
   }
 
   if (values.isRunning) {
@@ -37,7 +55,7 @@ export function SleepTimeFields({ child, values, hasFixedStartDate }) {
         name="start"
         label={t('sleep.fellAsleep')}
         child={child}
-        hasShortcuts
+        onPickShortcut={(start) => setFormValues({ start })}
         onPickDate={(start) => setFormValues({ start })}
         onPickTime={(start) => setFormValues({ start: inferRecentInstant(start, Date.now()) })}
       />
@@ -50,15 +68,15 @@ export function SleepTimeFields({ child, values, hasFixedStartDate }) {
         label={t('sleep.fellAsleep')}
         child={child}
         onPickDate={changeStartDate}
-        onPickTime={(start) => changeInterval({ start }, isNew ? 'now' : 'end')}
+        onPickTime={changeStartTime}
       />
       <InstantField
         name="end"
         label={t('sleep.wokeUp')}
         child={child}
-        hasShortcuts
+        onPickShortcut={applyEndShortcut}
         onPickDate={changeEndDate}
-        onPickTime={(end) => changeInterval({ end }, isNew ? 'now' : 'start')}
+        onPickTime={(end) => changeInterval({ end })}
       />
     </>
   );

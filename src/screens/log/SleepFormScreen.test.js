@@ -57,6 +57,30 @@ describe('a new sleep', () => {
     ]);
   });
 
+  it('starts on the evening before a picked end date', async () => {
+    const { listSleeps } = await openForm('Add a sleep');
+
+    await pickDate('Woke up, date', '2027-01-06');
+    await pickTimes('19:40', '06:10');
+    await pressButton('Save sleep');
+
+    expect(await listSleeps()).toMatchObject([
+      { start: '2027-01-05T19:40', end: '2027-01-06T06:10' },
+    ]);
+  });
+
+  it('returns to today when a shortcut corrects an end that meant yesterday', async () => {
+    const { listSleeps } = await openForm('Add a sleep');
+    await pickTimes('16:00', '19:45');
+
+    await pressButton('15 min ago');
+    await pressButton('Save sleep');
+
+    expect(await listSleeps()).toMatchObject([
+      { start: '2027-01-08T16:00', end: '2027-01-08T17:45' },
+    ]);
+  });
+
   it('can start a timer in the past', async () => {
     const { listSleeps } = await openForm('Add a sleep');
 
@@ -170,6 +194,34 @@ describe('a stored sleep', () => {
     await pressButton('Save sleep');
 
     expect(screen.getByText('30 min · Restless')).toBeOnTheScreen();
+  });
+
+  it('stays in the repeated hour when its end moves by five minutes', async () => {
+    await openForm('02:40 – 02:10, 30 min', {
+      children: [buildChild({ birthDate: '2026-10-01' })],
+      sleeps: [{ start: '2026-10-25T00:40Z', end: '2026-10-25T01:10Z' }],
+    });
+
+    await pickTime('Woke up, time', '02:15');
+    await pressButton('Save sleep');
+
+    expect(screen.getByRole('button', { name: '02:40 – 02:15, 35 min' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a forgotten nap timer', ['07T13:00', '08T07:00'], ['07T12:50', '07T14:30']],
+    ['the wrong half of the day', ['07T06:00', '07T07:00'], ['07T18:00', '07T19:00']],
+    ['a night timer stopped at noon', ['07T19:00', '08T12:00'], ['07T19:15', '08T06:00']],
+    ['a night timer started late', ['08T03:00', '08T07:00'], ['07T20:00', '08T06:30']],
+    ['a sleep of 17 hours', ['06T16:00', '07T09:00'], ['06T16:05', '07T08:55']],
+  ])('takes the dates for %s from two clock times', async (title, storedTimes, expectedTimes) => {
+    const toInterval = ([start, end]) => ({ start: `2027-01-${start}`, end: `2027-01-${end}` });
+    const { listSleeps } = await openForm(/^\d\d:\d\d – /, { sleeps: [toInterval(storedTimes)] });
+
+    await pickTimes(...expectedTimes.map((dayAndTime) => dayAndTime.slice(3)));
+    await pressButton('Save sleep');
+
+    expect(await listSleeps()).toMatchObject([toInterval(expectedTimes)]);
   });
 
   it('opens with the saved values after an edit', async () => {
