@@ -1,10 +1,12 @@
 import { object, string } from 'yup';
 
+import { MS_PER_MINUTE } from '../constants/time';
 import { parseWholeNumber } from '../utils/parseDecimal';
 import { trimToNull } from '../utils/text';
 import {
   AMOUNT_RANGE_ML,
   DURATION_RANGE_MIN,
+  finishFeed,
   getFeedType,
   isStaleFeedTimer,
   suggestBreastKind,
@@ -23,6 +25,7 @@ export function getNewFeedFormValues({ childId, kind, status, now }) {
     durationText: '',
     amountText: String(status.recentAmountsMl[0] ?? ''),
     isRunning: false,
+    timerStoppedAt: null,
     note: '',
   };
 }
@@ -40,6 +43,7 @@ export function getStoredFeedFormValues(storedLog, now) {
     durationText: String(durationMin ?? ''),
     amountText: String(amountMl ?? ''),
     isRunning: storedLog.isRunning && !isStaleFeedTimer(storedLog, now),
+    timerStoppedAt: null,
     note: note ?? '',
   };
 }
@@ -66,11 +70,30 @@ export function toFeedLog(values) {
   };
 }
 
+/** Returns the changes for a new `start`. A duration that the timer measured follows it. */
+export function getFeedStartChanges(values, start) {
+  const measureDuration = (from) =>
+    String(finishFeed({ start: from }, values.timerStoppedAt).durationMin);
+  const isMeasured =
+    values.timerStoppedAt !== null && values.durationText === measureDuration(values.start);
+  return isMeasured ? { start, durationText: measureDuration(start) } : { start };
+}
+
+/** Returns the start of a feed that ended at `end`, which is `end` without a valid duration. */
+export function getFeedStartFromEnd(values, end) {
+  const { durationMin } = toFeedLog(values);
+  return isInRange(durationMin, DURATION_RANGE_MIN) ? end - durationMin * MS_PER_MINUTE : end;
+}
+
+function isInRange(quantity, { min, max }) {
+  return quantity >= min && quantity <= max;
+}
+
 /** An optional whole number. It is checked only while `hasField(values)` shows it. */
-function createQuantitySchema({ min, max }, hasField, errorKey) {
+function createQuantitySchema(range, hasField, errorKey) {
   return string().test('range', errorKey, (text, { parent }) => {
     const quantity = hasField(parent) ? parseWholeNumber(text) : null;
-    return quantity === null || (quantity >= min && quantity <= max);
+    return quantity === null || isInRange(quantity, range);
   });
 }
 

@@ -54,7 +54,10 @@ export function FeedTimerFields({ child, values }) {
         accent="food"
         runningLabel={t('food.running')}
         finishedLabel={t('food.finished')}
-        getFinishedValues={(now) => ({ durationText: String(finishFeed(values, now).durationMin) })}
+        getFinishedValues={(now) => ({
+          timerStoppedAt: now,
+          durationText: String(finishFeed(values, now).durationMin),
+        })}
       />
     </DurationCard>
   );

@@ -179,3 +179,55 @@ describe('a running feed', () => {
     expect(screen.getByLabelText('Duration (optional)')).toHaveDisplayValue('20');
   });
 });
+
+describe('the start of a new breastfeed', () => {
+  it('precedes the opening of the form by the duration', async () => {
+    const { listFeeds } = await renderLogApp({ segment: 'Food', now: '2027-01-08T00:10' });
+    await pressButton('Add a feed');
+
+    await pressButton('30 min');
+    await pressButton('Save feed');
+
+    expect(await listFeeds()).toMatchObject([{ start: '2027-01-07T23:40', durationMin: 30 }]);
+  });
+
+  it('does not follow the duration once it has been set', async () => {
+    const { listFeeds } = await renderLogApp({ segment: 'Food' });
+    await pressButton('Add a feed');
+    await pressButton('30 min ago');
+
+    await pressButton('10 min');
+    await pressButton('Save feed');
+
+    expect(await listFeeds()).toMatchObject([{ start: '2027-01-08T11:30', durationMin: 10 }]);
+  });
+});
+
+describe('correcting the start after "Finished"', () => {
+  async function finishTimerInForm() {
+    const feeds = [{ kind: 'breast_l', start: '2027-01-08T11:56', isRunning: true }];
+    const app = await renderLogApp({ segment: 'Food', feeds });
+    await pressButton(/^Change the start time/);
+    await pressRadio('Finished');
+    return app;
+  }
+
+  it('updates the measured duration', async () => {
+    const { listFeeds } = await finishTimerInForm();
+
+    await pressButton('30 min ago');
+    await pressButton('Save feed');
+
+    expect(await listFeeds()).toMatchObject([{ start: '2027-01-08T11:30', durationMin: 30 }]);
+  });
+
+  it('keeps a duration that the user chose', async () => {
+    const { listFeeds } = await finishTimerInForm();
+    await pressButton('10 min');
+
+    await pressButton('30 min ago');
+    await pressButton('Save feed');
+
+    expect(await listFeeds()).toMatchObject([{ start: '2027-01-08T11:30', durationMin: 10 }]);
+  });
+});
