@@ -49,7 +49,7 @@ export function QuickFeedButtons({ status, actions, onChoose }) {
     onChoose?.();
     if (status.hasBottleLogs) {
       actions.logBottle(lastAmountMl);
-    } else {
+    } else if (!actions.isRepeatedTap()) {
       actions.openForm({ kind: 'bottle' });
     }
   }

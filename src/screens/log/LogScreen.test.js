@@ -206,3 +206,13 @@ describe.each([
     expect(screen.getByText(emptyTitle)).toBeOnTheScreen();
   });
 });
+
+it('a double tap on Stop does not open the bottle form', async () => {
+  const feeds = [{ kind: 'breast_l', start: '2027-01-08T11:46', isRunning: true }];
+  await renderLogApp({ segment: 'Food', feeds });
+
+  await pressButton('Stop');
+  await pressButton(/^Bottle, /);
+
+  expect(screen.queryByRole('button', { name: 'Save feed' })).toBeNull();
+});
