@@ -16,6 +16,9 @@ export function formatDuration(totalMinutes, { isCompact = false } = {}) {
 
 /** Returns the texts of a FigureRow item. Screen readers would read the compact "m" as metres. */
 export function formatDurationFigure(minutes) {
+  if (minutes === null) {
+    return { value: '–' };
+  }
   return {
     value: formatDuration(minutes, { isCompact: true }),
     accessibleValue: formatDuration(minutes),

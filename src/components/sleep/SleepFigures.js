@@ -19,8 +19,8 @@ export function SleepFigures({ sleepLogs }) {
     <FigureRow
       figures={[
         { label: t('common.today'), ...formatDurationFigure(summary.minutesByDay[today] ?? 0) },
-        { label: t('sleep.average'), ...formatDurationFigure(summary.averageMinutes ?? 0) },
-        { label: t('sleep.longest'), ...formatDurationFigure(summary.longestMinutes ?? 0) },
+        { label: t('sleep.average'), ...formatDurationFigure(summary.averageMinutes) },
+        { label: t('sleep.longest'), ...formatDurationFigure(summary.longestMinutes) },
       ]}
     />
   );

@@ -41,6 +41,13 @@ describe('sleep', () => {
     expect(screen.getByLabelText('Longest: 10 h 30 min')).toBeOnTheScreen();
   });
 
+  it('shows no average without a sleep in the last seven days', async () => {
+    const sleeps = [{ start: '2026-12-20T13:00', end: '2026-12-20T15:00' }];
+    await renderLogApp({ segment: 'Sleep', sleeps });
+
+    expect(screen.getByLabelText('Daily average: –')).toBeOnTheScreen();
+  });
+
   it('gives each day of the chart a text equivalent', async () => {
     await renderLogApp({ segment: 'Sleep', sleeps: [NIGHT] });
 
