@@ -12,7 +12,10 @@ export function useGrowthChartState({ child, entries, initialMeasure = 'weight',
   const today = useToday();
   const [measure, setMeasure] = useState(initialMeasure);
   const [ageRangeId, setAgeRangeId] = useState(null);
-  const [selectedEntryId, setSelectedEntryId] = useState(initialEntryId);
+  const entryCount = entries.length;
+  const [selection, setSelection] = useState({ entryId: initialEntryId, entryCount });
+  // Adding an entry ends the selection, so that the latest measurement shows.
+  const selectedEntryId = entryCount > selection.entryCount ? null : selection.entryId;
 
   const measurements = useMemo(
     () => listMeasurements(child, entries, measure),
@@ -27,7 +30,7 @@ export function useGrowthChartState({ child, entries, initialMeasure = 'weight',
     visibleMeasurements.at(-1);
 
   function selectMeasurement({ entryId, ageDays }) {
-    setSelectedEntryId(entryId);
+    setSelection({ entryId, entryCount });
     if (ageDays > ageRange.endAgeDays) {
       setAgeRangeId(findAgeRange(ageRanges, ageDays).id);
     }

@@ -190,3 +190,14 @@ it('loads on retry after a failed read', async () => {
 
   expect(getSelectedValue()).toHaveTextContent('5.35 kg');
 });
+
+it('selects a measurement that is added from the chart', async () => {
+  await renderGrowthLog({ entries: buildGrowthEntries([{ date: '2026-12-11', weightKg: 4.5 }]) });
+  await pressButton(/^Weight, 4.5/);
+  await pressButton('Add measurement');
+  await typeText('Weight (kg or g)', '5400');
+
+  await pressButton('Save measurement');
+
+  expect(getSelectedValue()).toHaveTextContent('5.4 kg');
+});

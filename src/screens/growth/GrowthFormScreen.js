@@ -1,9 +1,11 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '../../components/form/FormScreen';
 import { GrowthFields } from '../../components/growth/GrowthFields';
 import { QueryScreen } from '../../components/QueryScreen';
 import { getMaxRecordDate } from '../../domain/fieldSchemas';
+import { listEntryMeasurements } from '../../domain/growthMeasurements';
 import { createGrowthSchema, parseGrowthValues } from '../../domain/growthSchema';
 import { useChild } from '../../hooks/useChildren';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -31,6 +33,9 @@ function GrowthForm({ child, entry, initialDate, title }) {
     },
     createSchema: (now) => createGrowthSchema({ ...dateLimits, today: toCalendarDate(now) }),
   });
+  const typedEntry = parseGrowthValues(useWatch({ control: form.control }));
+  // The notice at the field is debounced, so a fast Save can precede it.
+  const hasOutlier = listEntryMeasurements(child, typedEntry).some(({ isOutlier }) => isOutlier);
 
   function submitValues(values) {
     return saveGrowthEntry({ ...entry, childId: child.id, ...parseGrowthValues(values) }).unwrap();
@@ -41,7 +46,7 @@ function GrowthForm({ child, entry, initialDate, title }) {
       form={form}
       title={title}
       submitLabel={t('growth.form.submit')}
-      savedMessage={t('growth.form.saved')}
+      savedMessage={t(hasOutlier ? 'growth.form.savedWithOutlier' : 'growth.form.saved')}
       onSubmit={submitValues}
     >
       <GrowthFields child={child} maxDate={maxDate} />

@@ -216,3 +216,12 @@ describe('editing', () => {
     expect(screen.getByLabelText('Vekt (kg eller g)')).toHaveDisplayValue('5,35');
   });
 });
+
+it('asks to check an outlier that is saved before its notice shows', async () => {
+  await openNewForm();
+  await typeText(WEIGHT_LABEL, '535');
+
+  await pressButton(SAVE_LABEL);
+
+  expect(screen.getByText(/^Saved\. Check the measurement/)).toBeOnTheScreen();
+});
