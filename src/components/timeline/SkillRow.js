@@ -7,6 +7,7 @@ import { ROUTES } from '../../constants/routes';
 import { SPACING } from '../../constants/theme';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { getMaxRecordDate } from '../../domain/fieldSchemas';
+import { getMilestone, getMilestoneWindow } from '../../domain/timeline';
 import { useQuickAction } from '../../hooks/useQuickAction';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/formatDate';
@@ -15,13 +16,17 @@ import {
   useDeleteSkillObservationMutation,
   useSaveSkillObservationMutation,
 } from '../../store/milestoneEndpoints';
+import { countDaysBetween } from '../../utils/calendarDate';
 import { AppText } from '../AppText';
 import { DateDialog } from '../form/DateDialog';
 import { Icon } from '../Icon';
 import { ActionSheet } from '../overlay/ActionSheet';
 import { Touchable } from '../Touchable';
 
-/** A tap marks the skill as noticed today. A tap on a noticed skill opens its menu. */
+/** This long after a period has ended, today is unlikely to be the date, so the user is asked. */
+const DATE_PROMPT_THRESHOLD_DAYS = 180;
+
+/** A tap marks the skill as noticed. A tap on a noticed skill opens its menu. */
 export function SkillRow({ child, milestoneId, skill, observation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,16 +43,30 @@ export function SkillRow({ child, milestoneId, skill, observation }) {
     today,
     storedDate: observation?.date,
   });
+  const { endDate } = getMilestoneWindow(child, getMilestone(milestoneId));
   const observationKey = { childId: child.id, skillId: skill.id };
   const saveDate = (date) => saveObservation({ ...observationKey, date }).unwrap();
   const removeMark = () => deleteObservation(observationKey).unwrap();
 
   const changeDate = useQuickAction(saveDate);
-  const unmarkSkill = useQuickAction(removeMark);
-  const markSkill = useQuickAction(async () => {
-    await saveDate(maxDate);
+  const unmarkSkill = useQuickAction(async () => {
+    await removeMark();
+    showSnackbar(t('skill.removed'), { onUndo: () => saveDate(observation.date) });
+  });
+  const markSkill = useQuickAction(async (date) => {
+    await saveDate(date);
     showSnackbar(t('skill.saved', { name: child.name }), { onUndo: removeMark });
   });
+
+  function handlePress() {
+    if (observation) {
+      setIsMenuOpen(true);
+    } else if (countDaysBetween(endDate, today) > DATE_PROMPT_THRESHOLD_DAYS) {
+      setIsDateOpen(true);
+    } else {
+      markSkill(maxDate);
+    }
+  }
 
   function openDiaryForm() {
     navigation.navigate(ROUTES.diaryForm, {
@@ -71,18 +90,18 @@ export function SkillRow({ child, milestoneId, skill, observation }) {
         noticedLabel={
           observation && t('skill.noticedOn', { date: formatDate(observation.date, today) })
         }
-        onPress={observation ? () => setIsMenuOpen(true) : markSkill}
+        onPress={handlePress}
       />
       {isMenuOpen && (
         <ActionSheet title={title} actions={actions} onClose={() => setIsMenuOpen(false)} />
       )}
       {isDateOpen && (
         <DateDialog
-          title={t('skill.changeDate')}
-          initialDate={observation.date}
+          title={t('skill.dateTitle')}
+          initialDate={observation?.date ?? endDate}
           minDate={child.birthDate}
           maxDate={maxDate}
-          onChange={changeDate}
+          onChange={observation ? changeDate : markSkill}
           onClose={() => setIsDateOpen(false)}
         />
       )}
@@ -97,7 +116,7 @@ function SkillButton({ title, noticedLabel, onPress }) {
     <Touchable
       aria-label={noticedLabel ? `${title}, ${noticedLabel}` : title}
       accessibilityHint={noticedLabel ? undefined : t('skill.markHint')}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       <Icon name={noticedLabel ? 'heart' : 'heart-outline'} color="growth" />

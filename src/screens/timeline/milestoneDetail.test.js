@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { buildChild, buildSibling } from '../../../test/builders/buildChild';
 import { renderApp } from '../../../test/renderApp';
-import { confirmPicker, pressButton, switchChild } from '../../../test/userActions';
+import { advanceTime, confirmPicker, pressButton, switchChild } from '../../../test/userActions';
 
 const SKILL = 'Smiles back at you';
 
@@ -95,6 +95,16 @@ describe('a skill marked as noticed', () => {
     expect(screen.queryByText(/^Noticed/)).toBeNull();
   });
 
+  it('gets its mark back through Undo', async () => {
+    await openSkillMenu();
+    await pressButton('Remove the mark');
+    await advanceTime(1000);
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Noticed 8 January')).toBeOnTheScreen();
+  });
+
   it('starts a diary entry with the title and milestone filled in', async () => {
     await openSkillMenu();
 
@@ -112,4 +122,15 @@ describe('a skill marked as noticed', () => {
 
     expect(screen.queryByText(/^Noticed/)).toBeNull();
   });
+});
+
+it('asks for the date of a skill from a period that ended long ago', async () => {
+  await pressButton('Back');
+  await switchChild('Emil');
+  await pressButton(/^First smiles/);
+
+  await pressButton(SKILL);
+  await confirmPicker('2023-11-01T12:00');
+
+  expect(screen.getByText('Noticed 1 November 2023')).toBeOnTheScreen();
 });
