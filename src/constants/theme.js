@@ -28,6 +28,9 @@ export const SWATCH_ACCENTS = {
 };
 
 /** Weights are selected by family: with fontWeight, Android falls back to the system font. */
+/** Amber: red is reserved for input errors and deletions. */
+export const WARNING_ACCENT = 'food';
+
 export const FONTS = {
   regular: 'Nunito_400Regular',
   semiBold: 'Nunito_600SemiBold',

@@ -7,16 +7,9 @@ import { MAX_REFERENCE_AGE_DAYS, STANDING_HEIGHT_AGE_DAYS } from './growthRefere
 
 const MAX_PLAUSIBLE_Z_SCORE = 4;
 
-/** Returns why measurements on `date` have no percentile, or null if they have one. */
-export function getNoPercentileReason(child, date) {
-  if (child.sex === 'unstated') {
-    return 'unstatedSex';
-  }
-  const growthAgeDays = getGrowthAgeDays(child, date);
-  if (growthAgeDays < 0) {
-    return 'beforeDueDate';
-  }
-  return growthAgeDays > MAX_REFERENCE_AGE_DAYS ? 'afterReference' : null;
+/** True if the WHO reference has ended by `date`, so that a measurement has no percentile. */
+export function isAfterReference(child, date) {
+  return getGrowthAgeDays(child, date) > MAX_REFERENCE_AGE_DAYS;
 }
 
 /** Returns the id of the term for `measure` on `date`: from age two, length is 'height'. */

@@ -1,7 +1,7 @@
 import { getDefaultAgeRange } from '../charts/growthAgeRanges';
 import { buildGrowthChart } from '../charts/growthChart';
 import { isGrowthCorrected } from '../domain/correctedAge';
-import { getNoPercentileReason, listMeasurements } from '../domain/growthMeasurements';
+import { isAfterReference, listMeasurements } from '../domain/growthMeasurements';
 import { MEASURES } from '../domain/growthMeasures';
 import { formatDateAs } from '../i18n/formatDate';
 import { formatMeasurement, formatMeasureName, formatPercentileLabel } from '../i18n/formatGrowth';
@@ -107,11 +107,11 @@ function listNoteKeys(child, latestMeasurements, today) {
   if (child.sex === 'unstated') {
     return ['noPercentile.unstatedSex'];
   }
-  const reasons = latestMeasurements.map(({ date }) => getNoPercentileReason(child, date));
+  const hasReferenceEnded = latestMeasurements.some(({ date }) => isAfterReference(child, date));
   return [
     child.expectedBirthDate && 'notes.shiftedCurves',
     child.expectedBirthDate && !isGrowthCorrected(child, today) && 'notes.correctionStep',
-    reasons.includes('afterReference') && 'noPercentile.afterReference',
+    hasReferenceEnded && 'noPercentile.afterReference',
     latestMeasurements.some(({ measure }) => measure === 'head') && 'notes.headReference',
     'chart.curvesDescription',
     'notes.credit',

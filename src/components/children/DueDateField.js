@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { MIN_DAYS_EARLY } from '../../domain/correctedAge';
+import { useSetFormValues } from '../../hooks/useSetFormValues';
 import { addCalendarDays } from '../../utils/calendarDate';
 import { DateField } from '../form/DateField';
 import { TextLink } from '../TextLink';
@@ -12,12 +13,13 @@ import { TextLink } from '../TextLink';
 /** A link until the user asks for the field, since most children need no age correction. */
 export function DueDateField() {
   const { t } = useTranslation();
-  const { getValues, setValue } = useFormContext();
+  const { getValues } = useFormContext();
+  const setFormValues = useSetFormValues();
   const birthDate = useWatch({ name: 'birthDate' });
   const [isVisible, setIsVisible] = useState(Boolean(getValues('expectedBirthDate')));
 
   function removeDueDate() {
-    setValue('expectedBirthDate', null, { shouldDirty: true, shouldValidate: true });
+    setFormValues({ expectedBirthDate: null });
     setIsVisible(false);
   }
 

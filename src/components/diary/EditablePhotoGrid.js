@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { WARNING_ACCENT } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { isPhotoImported } from '../../domain/diaryPhoto';
 import { Icon } from '../Icon';
@@ -37,8 +38,8 @@ function EditablePhoto({ photo, label, isCover, isImporting, onPress }) {
   }
   return (
     <PhotoTile aria-label={`${label}, ${t('diary.notAdded')}`} onPress={onPress}>
-      <PhotoPlaceholder accent="food">
-        <Icon name="image-off-outline" color="food" size={28} />
+      <PhotoPlaceholder accent={WARNING_ACCENT}>
+        <Icon name="image-off-outline" color={WARNING_ACCENT} size={28} />
       </PhotoPlaceholder>
     </PhotoTile>
   );

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SPACING, WARNING_ACCENT } from '../../constants/theme';
 import { listSourceUris, MAX_PHOTO_COUNT } from '../../domain/diaryPhoto';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -40,7 +40,7 @@ export function PhotosCard({ photoImport }) {
       </FormField>
       {failedCount > 0 && (
         <Notice
-          accent="food"
+          accent={WARNING_ACCENT}
           icon="image-off-outline"
           message={t('diary.errors.importFailed', { count: failedCount })}
           actionLabel={t('common.retry')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ROUTES } from '../../constants/routes';
+import { WARNING_ACCENT } from '../../constants/theme';
 import { getMeasureTermId } from '../../domain/growthMeasurements';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../AppText';
@@ -11,7 +12,6 @@ import { Card } from '../Card';
 import { ChoiceGroup } from '../ChoiceGroup';
 import { Notice } from '../Notice';
 import { GrowthChart } from './GrowthChart';
-import { OUTLIER_ACCENT } from './OutlierTag';
 import { SelectedMeasurement } from './SelectedMeasurement';
 
 function EmptyHeading({ title, message }) {
@@ -82,7 +82,7 @@ export function GrowthChartCard({ child, chartState }) {
       />
       {selectedMeasurement?.isOutlier && (
         <Notice
-          accent={OUTLIER_ACCENT}
+          accent={WARNING_ACCENT}
           message={t('growth.chart.outlier')}
           actionLabel={t('growth.chart.edit')}
           onAction={() => openForm(selectedMeasurement.entryId)}

@@ -1,7 +1,8 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MEASURES } from '../../domain/growthMeasures';
+import { useSetFormValues } from '../../hooks/useSetFormValues';
 import { useToday } from '../../hooks/useToday';
 import { Card } from '../Card';
 import { ChoiceGroup } from '../ChoiceGroup';
@@ -12,7 +13,7 @@ import { PercentileNotices } from './PercentileNotices';
 
 export function GrowthFields({ child, maxDate }) {
   const { t } = useTranslation();
-  const { setValue } = useFormContext();
+  const setFormValues = useSetFormValues();
   const today = useToday();
   const date = useWatch({ name: 'date' });
   const shortcuts = [
@@ -35,9 +36,7 @@ export function GrowthFields({ child, maxDate }) {
             options={shortcuts}
             value={date}
             accent="growth"
-            onChange={(newDate) =>
-              setValue('date', newDate, { shouldDirty: true, shouldValidate: true })
-            }
+            onChange={(newDate) => setFormValues({ date: newDate })}
           />
         )}
       </Card>

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SPACING, WARNING_ACCENT } from '../../constants/theme';
 import { assessMeasurement, getMeasureTermId } from '../../domain/growthMeasurements';
 import { parseMeasurement } from '../../domain/parseMeasurement';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -13,7 +13,6 @@ import { FormField } from '../form/FormField';
 import { TextBox } from '../form/TextBox';
 import { LiveRegion } from '../LiveRegion';
 import { Notice } from '../Notice';
-import { OUTLIER_ACCENT } from './OutlierTag';
 
 /** "34" and "348" are outliers on the way to "3485", so the notice waits for a pause in typing. */
 const OUTLIER_DEBOUNCE_MS = 800;
@@ -57,7 +56,7 @@ export function MeasurementField({ child, measure }) {
       </FormField>
       {measurement?.isOutlier && !isTyping && (
         <Notice
-          accent={OUTLIER_ACCENT}
+          accent={WARNING_ACCENT}
           message={t('growth.form.outlier', { value: formatMeasurement(measurement) })}
         />
       )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SPACING, WARNING_ACCENT } from '../../constants/theme';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import {
   formatMeasurement,
@@ -11,7 +11,6 @@ import {
 import { joinWithComma } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
-import { OUTLIER_ACCENT } from './OutlierTag';
 
 /** One value of a growth entry with its percentile: a third of the card, or more if it needs it. */
 export function MeasurementFigure({ child, measurement, onPress }) {
@@ -36,7 +35,7 @@ export function MeasurementFigure({ child, measurement, onPress }) {
       </AppText>
       <AppText variant="bodyStrong">{valueText}</AppText>
       {percentileLabel && (
-        <AppText variant="caption" color={isOutlier ? OUTLIER_ACCENT : 'growth'}>
+        <AppText variant="caption" color={isOutlier ? WARNING_ACCENT : 'growth'}>
           {percentileLabel.replace(/\s/, wordSeparator)}
         </AppText>
       )}

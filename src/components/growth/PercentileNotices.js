@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { isGrowthCorrected } from '../../domain/correctedAge';
-import { getNoPercentileReason } from '../../domain/growthMeasurements';
+import { isAfterReference } from '../../domain/growthMeasurements';
 import { Notice } from '../Notice';
 
 /** Explains why measurements on `dates` use corrected age or have no percentile, if any do. */
@@ -13,7 +13,7 @@ export function PercentileNotices({ child, dates }) {
   }
   return (
     <>
-      {dates.some((date) => getNoPercentileReason(child, date) === 'afterReference') && (
+      {dates.some((date) => isAfterReference(child, date)) && (
         <Notice message={t('growth.noPercentile.afterReference')} />
       )}
       {dates.some((date) => isGrowthCorrected(child, date)) && (

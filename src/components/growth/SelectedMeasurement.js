@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SPACING, WARNING_ACCENT } from '../../constants/theme';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/formatDate';
 import {
@@ -14,7 +14,6 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { LiveRegion } from '../LiveRegion';
 import { Tag } from '../Tag';
-import { OUTLIER_ACCENT } from './OutlierTag';
 
 /** The arrows step through `measurements`, which reaches points that lie too close for a tap. */
 export function SelectedMeasurement({ child, measurement, measurements, onSelect }) {
@@ -36,7 +35,7 @@ export function SelectedMeasurement({ child, measurement, measurements, onSelect
           {valueText}
         </AppText>
         {percentileLabel && (
-          <Tag label={percentileLabel} accent={measurement.isOutlier ? OUTLIER_ACCENT : 'growth'} />
+          <Tag label={percentileLabel} accent={measurement.isOutlier ? WARNING_ACCENT : 'growth'} />
         )}
       </View>
       <View style={styles.detailRow}>

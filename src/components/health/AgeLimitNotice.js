@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { WARNING_ACCENT } from '../../constants/theme';
 import { isAfterLastDate } from '../../domain/vaccination';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/formatDate';
@@ -14,5 +15,5 @@ export function AgeLimitNotice({ dose }) {
     ? t('health.ageLimit.expired', { date })
     : t('health.ageLimit.bookedTooLate', { date });
 
-  return <Notice accent="food" message={message} />;
+  return <Notice accent={WARNING_ACCENT} message={message} />;
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SPACING, WARNING_ACCENT } from '../../constants/theme';
 import { usePdfDocument } from '../../hooks/usePdfDocument';
 import { ErrorState } from '../ErrorState';
 import { Notice } from '../Notice';
@@ -33,7 +33,7 @@ export function PdfPreview({ loadDocument }) {
         <ScrollView alwaysBounceVertical={false} style={styles.notice}>
           <Notice
             icon="image-off-outline"
-            accent="food"
+            accent={WARNING_ACCENT}
             message={t('pdfPreview.missingPhotos', { count: pdfDocument.missingPhotoCount })}
             actionLabel={t('common.retry')}
             onAction={reloadDocument}

@@ -10,6 +10,7 @@ import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
+import { WARNING_ACCENT } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../domain/diaryEntrySchema';
 import { getMaxRecordDate } from '../../domain/fieldSchemas';
@@ -38,7 +39,7 @@ function DiaryForm({ child, entryId, entry, storedDraft, presetValues }) {
       onKeepDraft={diaryForm.keepDraft}
     >
       {diaryForm.hasDraftFailed && (
-        <Notice accent="food" message={t('diary.errors.draftNotSaved')} />
+        <Notice accent={WARNING_ACCENT} message={t('diary.errors.draftNotSaved')} />
       )}
       <Card>
         <CountedTextField name="title" label={t('diary.title')} lengthLimit={MAX_TITLE_LENGTH} />

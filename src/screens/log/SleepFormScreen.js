@@ -12,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
 import { SleepTimeFields } from '../../components/sleep/SleepTimeFields';
 import { LOG_ICONS } from '../../constants/logIcons';
+import { WARNING_ACCENT } from '../../constants/theme';
 import { countMinutesBetween, floorToMinute } from '../../domain/logTime';
 import { createSleepSchema, getSleepFormValues, toSleepLog } from '../../domain/sleepSchema';
 import { useChild, useChildren } from '../../hooks/useChildren';
@@ -73,7 +74,7 @@ function SleepForm({ childId, storedLog, runningLogs }) {
         <SleepTimeFields child={child} values={values} hasFixedStartDate={isTimerStale} />
         {overlappingLog && canWarn && (
           <Notice
-            accent="food"
+            accent={WARNING_ACCENT}
             icon="layers-outline"
             message={t('sleep.overlap', { range: formatSleepRange(overlappingLog) })}
           />
