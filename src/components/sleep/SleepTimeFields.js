@@ -1,7 +1,12 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { inferRecentInstant, inferSleepDates } from '../../domain/dateInference';
+import {
+  inferCorrectedSleepDates,
+  inferNearestInstant,
+  inferRecentInstant,
+  inferSleepDates,
+} from '../../domain/dateInference';
 import { useSetFormValues } from '../../hooks/useSetFormValues';
 import { InstantField } from '../log/InstantField';
 
@@ -12,10 +17,9 @@ import { InstantField } from '../log/InstantField';
 export function SleepTimeFields({ child, values, hasFixedStartDate }) {
   const { t } = useTranslation();
   const setFormValues = useSetFormValues();
-  // The `anchor` of inferSleepDates once a date is fixed: null, then 'start', 'end' or 'both'.
+  // The `anchor` of inferSleepDates once a date is fixed: null, then 'start' or 'both'.
   const fixedAnchorRef = useRef(hasFixedStartDate ? 'start' : null);
   const isNew = values.id === null;
-  const isStartDateKnown = () => !isNew || ['start', 'both'].includes(fixedAnchorRef.current);
 
   function changeInterval(changes) {
     const interval = { ...values, ...changes };
@@ -33,19 +37,18 @@ export function SleepTimeFields({ child, values, hasFixedStartDate }) {
   }
 
   function changeStartDate(start) {
-    const isEndFixed = ['end', 'both'].includes(fixedAnchorRef.current);
-    fixedAnchorRef.current = isEndFixed ? 'both' : 'start';
+    fixedAnchorRef.current ??= 'start';
     changeInterval({ start });
   }
 
   function changeEndDate(end) {
-    fixedAnchorRef.current = isStartDateKnown() ? 'both' : 'end';
+    fixedAnchorRef.current = 'both';
     changeInterval({ end });
   }
 
   /** A shortcut gives an exact instant, so only an inferred start can move. */
   function applyEndShortcut(end) {
-    const anchor = isStartDateKnown() ? 'both' : 'end';
+    const anchor = isNew && !fixedAnchorRef.current ? 'end' : 'both';
     setFormValues(inferSleepDates({ start: values.start, end }, { anchor }));
   }
 

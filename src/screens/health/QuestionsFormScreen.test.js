@@ -7,7 +7,7 @@ const FIELD_LABEL = 'What would you like to ask?';
 
 async function openQuestionsForm() {
   const app = await renderHealthTab({ records: { 'visit-3-months': { questionsText: 'Sleep?' } } });
-  await pressButton('Your questions, Sleep?');
+  await pressButton('Your questions, 3-month visit, Sleep?');
   return app;
 }
 
