@@ -15,6 +15,7 @@ function defineServer(scriptName, url) {
     // CI turns off the file watcher, whose refresh indicator would show in screenshots.
     env: { ...OFFLINE_ENVIRONMENT, CI: '1' },
     stderr: 'ignore',
+    timeout: 240_000,
   };
 }
 

@@ -41,6 +41,10 @@ export class AppDriver {
     await this.pressControl('button', name, options);
   }
 
+  async waitForButton(name) {
+    await this.page.getByRole('button', { name }).first().waitFor();
+  }
+
   async pressTab(name) {
     await this.pressControl('tab', name, { exact: true });
   }

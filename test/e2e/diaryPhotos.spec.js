@@ -36,7 +36,7 @@ async function startEntryWithPhoto(app, file) {
 
 async function saveEntry(app) {
   await app.pressButton('Save');
-  await app.page.getByText('Entry saved').waitFor();
+  await app.waitForButton('New entry');
 }
 
 async function reloadDiary(app) {

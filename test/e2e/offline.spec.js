@@ -1,11 +1,21 @@
 import { expect, test } from '../browser/fixtures';
 import { DEMO_URL } from '../browser/serverUrls';
 
-const TAB_NAMES = ['Log', 'Food', 'Growth', 'Diary', 'Health', 'Settings', 'Timeline'];
+/** For each tab, a button that shows only when its records have loaded. */
+const BUTTON_NAMES_BY_TAB = {
+  Log: 'Previous week',
+  Food: 'Bottle, 90 ml',
+  Growth: 'See growth chart',
+  Diary: 'A real smile',
+  Health: 'Visit summary',
+  Settings: 'Delete all data',
+  Timeline: 'Log a feed',
+};
 
 async function visitEveryTab(app) {
-  for (const tabName of TAB_NAMES) {
+  for (const [tabName, buttonName] of Object.entries(BUTTON_NAMES_BY_TAB)) {
     await app.pressTab(tabName);
+    await app.waitForButton(buttonName);
   }
 }
 

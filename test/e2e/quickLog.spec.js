@@ -1,13 +1,18 @@
 import { expect, test } from '../browser/fixtures';
 
 test('a running sleep timer survives a reload', async ({ app, page }) => {
-  await app.openDemo({ hasRecords: false, now: '2027-01-08T12:05+01:00' });
+  const startTime = '2027-01-08T12:05+01:00';
+  const reloadTime = '2027-01-08T13:47+01:00';
+  await app.openDemo({ hasRecords: false, now: startTime });
+  // The clock runs during each page load, so it is set again afterwards.
+  await page.clock.setFixedTime(startTime);
   await app.pressButton('Start sleep timer');
-  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await app.waitForButton('Stop sleep timer');
 
-  await app.openDemo({ now: '2027-01-08T13:47+01:00' });
+  await app.openDemo({ now: reloadTime });
+  await page.clock.setFixedTime(reloadTime);
 
-  await expect(page.getByRole('button', { name: 'Stop sleep timer' })).toContainText(/1:4\d:\d\d/);
+  await expect(page.getByRole('button', { name: 'Stop sleep timer' })).toContainText('1:42:00');
 });
 
 test('two taps log a bottle with the last amount', async ({ app, page }) => {

@@ -27,10 +27,7 @@ test('diary, entry and photo viewer', async ({ app, captureScreen }) => {
 
 test('diary with missing photo files', async ({ app, page, captureScreen }) => {
   await app.openDemo();
-  // The deletion completes when the next navigation closes the page's connection.
-  await page.evaluate(() => {
-    indexedDB.deleteDatabase('varde-demo-photos');
-  });
+  await page.evaluate(() => globalThis.demoServices.photoStorage.deleteAll());
   await openDiary(app);
   await captureScreen('diary-missing-photos');
   await app.pressButton(app.t('diary.photoCount', { count: 3 }));
@@ -54,6 +51,7 @@ test('diary form and draft', async ({ app, captureScreen }) => {
   await openDiary(app, { hasRecords: false });
   await captureScreen('diary-empty');
   await app.pressButton(app.t('diary.emptyAction'));
+  await app.waitForButton(app.t('diary.choosePhotos'));
   await captureScreen('diary-form');
   await app.pressButton(app.t('common.save'));
   await captureScreen('diary-form-invalid');
@@ -71,10 +69,11 @@ test('diary form and draft', async ({ app, captureScreen }) => {
   await app.pressButton(app.t('common.back'));
   await captureScreen('diary-form-leave');
   await app.pressButton(app.t('discard.keepDraft'));
+  await app.waitForButton(app.t('diary.continueDraft'));
   await captureScreen('diary-draft');
   await app.pressButton(app.t('diary.continueDraft'));
   await app.pressButton(app.t('common.save'));
-  await app.page.getByRole('button', { name: app.t('diary.newEntry') }).waitFor();
+  await app.waitForButton(app.t('diary.newEntry'));
   await captureScreen('diary-saved');
 });
 

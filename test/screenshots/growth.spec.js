@@ -53,14 +53,14 @@ test('first measurement', async ({ app, page, captureScreen }) => {
   await captureScreen('growth-chart-one-point');
 });
 
-test('growth outlier', async ({ app, page, captureScreen }) => {
+test('growth outlier', async ({ app, captureScreen }) => {
   await openGrowthLog(app);
   await app.pressButton(app.t('growth.add'));
   await app.typeText(app.t('growth.form.labels.weight'), '35');
   await app.typeText(app.t('growth.form.labels.length'), '58,5');
   await app.typeText(app.t('growth.form.labels.head'), '39');
   await app.pressButton(app.t('growth.form.submit'));
-  await page.getByText(app.t('growth.form.saved')).waitFor();
+  await app.waitForButton(app.t('growth.checkMeasurement'));
   await captureScreen('growth-log-outlier');
   await app.pressButton(app.t('common.optionsFor', { label: '' }));
   await app.pressButton(app.t('common.delete'));

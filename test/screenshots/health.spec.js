@@ -8,6 +8,7 @@ function getLabel(app, checkupId) {
 async function openHealthTab(app, demoOptions) {
   await app.openDemo(demoOptions);
   await app.pressTab(app.t('tabs.health'));
+  await app.waitForButton(app.t('health.summary.title'));
 }
 
 function openWithoutRecords(app, birthDate) {

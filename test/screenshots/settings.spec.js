@@ -30,6 +30,6 @@ test('delete all data', async ({ app, page, captureScreen }) => {
   await app.pressButton(app.t('deletion.deleteAll'));
   await captureScreen('delete-all');
   await app.pressButton(app.t('deletion.deleteAllConfirm'));
-  await page.getByText(app.t('deletion.allDeleted')).waitFor();
+  await page.getByText(app.t('firstRun.title')).waitFor();
   await captureScreen('delete-all-done');
 });
