@@ -4,7 +4,7 @@ import { getMinutes } from 'date-fns/getMinutes';
 
 import { MS_PER_HOUR } from '../constants/time';
 import { addCalendarDays, toCalendarDate, toInstant } from '../utils/calendarDate';
-import { getSleepDurationError } from './sleepSchema';
+import { MAX_SLEEP_MS } from './sleepLog';
 
 /** A time this close ahead is an input error, which validation reports, rather than yesterday. */
 const FUTURE_TOLERANCE_MS = MS_PER_HOUR;
@@ -37,14 +37,6 @@ export function inferCorrectedInstant(instant, previousInstant) {
   return candidates.find(isWithinCorrectionLimit) ?? instant;
 }
 
-/** Returns the occurrence of the clock time of `instant` that is nearest to `reference`. */
-export function inferNearestInstant(instant, reference) {
-  // The first of two equally near candidates wins, which keeps the day of `reference`.
-  const candidates = [0, -1, 1].map((dayOffset) => moveToDay(instant, reference, dayOffset));
-  const distances = candidates.map((candidate) => Math.abs(candidate - reference));
-  return candidates[distances.indexOf(Math.min(...distances))];
-}
-
 /** Returns `start` on the day of `end`, or on the evening before if that gives a night's sleep. */
 function inferSleepStart(start, end) {
   const previousDayStart = moveToDay(start, end, -1);
@@ -52,9 +44,9 @@ function inferSleepStart(start, end) {
 }
 
 /** Returns `end` on the day of `start`, or on the next morning if that gives a night's sleep. */
-function inferSleepEnd(start, end) {
+function inferSleepEnd(start, end, maxNightMs = MAX_INFERRED_NIGHT_MS) {
   const nextDayEnd = moveToDay(end, start, 1);
-  return nextDayEnd - start <= MAX_INFERRED_NIGHT_MS ? nextDayEnd : moveToDay(end, start);
+  return nextDayEnd - start <= maxNightMs ? nextDayEnd : moveToDay(end, start);
 }
 
 /**
@@ -74,9 +66,21 @@ export function inferSleepDates({ start, end }, { anchor, now }) {
   }
 }
 
-/** For an edit of a stored sleep: infers the date of its end, unless only the present one is valid. */
-export function inferCorrectedSleepDates({ start, end }) {
-  const inferredDates = inferSleepDates({ start, end }, { anchor: 'start' });
-  const candidates = [inferredDates, { start, end }];
-  return candidates.find((dates) => getSleepDurationError(dates) === null) ?? inferredDates;
+/**
+ * Returns `{ start, end }` with the same clock times, on the dates that overlap `storedSleep`.
+ * If none do, the start is dated by `inferCorrectedInstant`.
+ */
+export function inferCorrectedSleepDates({ start, end }, storedSleep) {
+  const isLongSleep = storedSleep.end - storedSleep.start > MAX_INFERRED_NIGHT_MS;
+  const maxNightMs = isLongSleep ? MAX_SLEEP_MS : MAX_INFERRED_NIGHT_MS;
+  const buildDates = (newStart) => ({
+    start: newStart,
+    end: inferSleepEnd(newStart, end, maxNightMs),
+  });
+  const starts = [0, -1, 1].map((dayOffset) => moveToDay(start, storedSleep.start, dayOffset));
+  const overlappingDates = starts
+    .map(buildDates)
+    .find((dates) => dates.start < storedSleep.end && storedSleep.start < dates.end);
+
+  return overlappingDates ?? buildDates(inferCorrectedInstant(starts[0], storedSleep.start));
 }

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   inferCorrectedSleepDates,
-  inferNearestInstant,
   inferRecentInstant,
   inferSleepDates,
 } from '../../domain/dateInference';
@@ -16,6 +16,7 @@ import { InstantField } from '../log/InstantField';
  */
 export function SleepTimeFields({ child, values, hasFixedStartDate }) {
   const { t } = useTranslation();
+  const { formState } = useFormContext();
   const setFormValues = useSetFormValues();
   // The `anchor` of inferSleepDates once a date is fixed: null, then 'start' or 'both'.
   const fixedAnchorRef = useRef(hasFixedStartDate ? 'start' : null);
@@ -27,13 +28,8 @@ export function SleepTimeFields({ child, values, hasFixedStartDate }) {
       const anchor = fixedAnchorRef.current ?? 'now';
       setFormValues(inferSleepDates(interval, { anchor, now: Date.now() }));
     } else {
-      setFormValues(inferCorrectedSleepDates(interval));
+      setFormValues(inferCorrectedSleepDates(interval, formState.defaultValues));
     }
-  }
-
-  function changeStartTime(start) {
-    const isDateInferred = !isNew && !fixedAnchorRef.current;
-    changeInterval({ start: isDateInferred ? inferNearestInstant(start, values.start) : start });
   }
 
   function changeStartDate(start) {
@@ -71,7 +67,7 @@ export function SleepTimeFields({ child, values, hasFixedStartDate }) {
         label={t('sleep.fellAsleep')}
         child={child}
         onPickDate={changeStartDate}
-        onPickTime={changeStartTime}
+        onPickTime={(start) => changeInterval({ start })}
       />
       <InstantField
         name="end"

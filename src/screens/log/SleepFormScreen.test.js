@@ -201,6 +201,9 @@ describe('a stored sleep', () => {
     ['the wrong half of the day', ['07T06:00', '07T07:00'], ['07T18:00', '07T19:00']],
     ['a night timer stopped at noon', ['07T19:00', '08T12:00'], ['07T19:15', '08T06:00']],
     ['a night timer started late', ['08T03:00', '08T07:00'], ['07T20:00', '08T06:30']],
+    ['a timer started in the morning', ['07T07:00', '07T07:20'], ['06T18:45', '07T07:20']],
+    ['a morning nap logged as evening', ['06T20:00', '06T21:00'], ['06T07:30', '06T08:30']],
+    ['a nap just before midnight', ['07T00:10', '07T00:40'], ['06T23:10', '06T23:40']],
     ['a sleep of 17 hours', ['06T16:00', '07T09:00'], ['06T16:05', '07T08:55']],
   ])('takes the dates for %s from two clock times', async (title, storedTimes, expectedTimes) => {
     const toInterval = ([start, end]) => ({ start: `2027-01-${start}`, end: `2027-01-${end}` });
@@ -210,6 +213,16 @@ describe('a stored sleep', () => {
     await pressButton('Save sleep');
 
     expect(await listSleeps()).toMatchObject([toInterval(expectedTimes)]);
+  });
+
+  it('refuses a start that would turn a night into 23 hours', async () => {
+    const sleeps = [{ start: '2027-01-06T19:00', end: '2027-01-07T06:00' }];
+    await openForm(/^19:00 – 06:00/, { sleeps });
+
+    await pickTime('Fell asleep, time', '07:00');
+    await pressButton('Save sleep');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Choose a wake-up time after/);
   });
 
   it('opens with the saved values after an edit', async () => {
