@@ -79,10 +79,10 @@ export function getFeedStartChanges(values, start) {
   return isMeasured ? { start, durationText: measureDuration(start) } : { start };
 }
 
-/** Returns the start of a feed that ended at `end`, which is `end` without a valid duration. */
-export function getFeedStartFromEnd(values, end) {
+/** Returns 0 if the form has no valid duration. */
+export function getFeedDurationMs(values) {
   const { durationMin } = toFeedLog(values);
-  return isInRange(durationMin, DURATION_RANGE_MIN) ? end - durationMin * MS_PER_MINUTE : end;
+  return isInRange(durationMin, DURATION_RANGE_MIN) ? durationMin * MS_PER_MINUTE : 0;
 }
 
 function isInRange(quantity, { min, max }) {

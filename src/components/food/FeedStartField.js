@@ -3,13 +3,13 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { inferCorrectedInstant, inferRecentInstant } from '../../domain/dateInference';
-import { getFeedStartChanges, getFeedStartFromEnd } from '../../domain/feedSchema';
+import { getFeedDurationMs, getFeedStartChanges } from '../../domain/feedSchema';
 import { useSetFormValues } from '../../hooks/useSetFormValues';
 import { InstantField } from '../log/InstantField';
 
 /**
- * The start of a feed. Until the user sets it, a new feed ends when its form was opened. Until the
- * user picks a date, that is inferred from the picked time.
+ * The start of a feed. Until the user sets it, that of a new feed moves back so that the feed does
+ * not end in the future. Until the user picks a date, that is inferred from the picked time.
  */
 export function FeedStartField({ child, values }) {
   const { t } = useTranslation();
@@ -19,12 +19,13 @@ export function FeedStartField({ child, values }) {
   const isStartSetRef = useRef(!isNew);
   const isDatePickedRef = useRef(false);
 
-  const proposedStart = getFeedStartFromEnd(values, formState.defaultValues.start);
+  const durationMs = getFeedDurationMs(values);
+  const initialStart = formState.defaultValues.start;
   useEffect(() => {
     if (!isStartSetRef.current) {
-      setValue('start', proposedStart);
+      setValue('start', Math.min(initialStart, Date.now() - durationMs));
     }
-  }, [proposedStart, setValue]);
+  }, [durationMs, initialStart, setValue]);
 
   function changeStart(start) {
     isStartSetRef.current = true;

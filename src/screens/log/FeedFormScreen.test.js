@@ -181,7 +181,7 @@ describe('a running feed', () => {
 });
 
 describe('the start of a new breastfeed', () => {
-  it('precedes the opening of the form by the duration', async () => {
+  it('moves back so that the feed ends now', async () => {
     const { listFeeds } = await renderLogApp({ segment: 'Food', now: '2027-01-08T00:10' });
     await pressButton('Add a feed');
 
@@ -189,6 +189,17 @@ describe('the start of a new breastfeed', () => {
     await pressButton('Save feed');
 
     expect(await listFeeds()).toMatchObject([{ start: '2027-01-07T23:40', durationMin: 30 }]);
+  });
+
+  it('stays when the form was open during the feed', async () => {
+    const { listFeeds, resumeApp } = await renderLogApp({ segment: 'Food' });
+    await pressButton('Add a feed');
+    await resumeApp('2027-01-08T12:31');
+
+    await pressButton('30 min');
+    await pressButton('Save feed');
+
+    expect(await listFeeds()).toMatchObject([{ start: '2027-01-08T12:00', durationMin: 30 }]);
   });
 
   it('does not follow the duration once it has been set', async () => {
