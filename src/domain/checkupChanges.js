@@ -51,7 +51,9 @@ export function canMarkVisitDone(child, visit, today) {
 export function buildQuestionCopyChanges(visit, nextVisit) {
   const questionsText = [visit.questionsText, nextVisit.questionsText].filter(Boolean).join('\n');
   const canCopy =
-    visit.questionsText !== null && countCodePoints(questionsText) <= MAX_QUESTIONS_LENGTH;
+    visit.questionsText !== null &&
+    !nextVisit.questionsText?.includes(visit.questionsText) &&
+    countCodePoints(questionsText) <= MAX_QUESTIONS_LENGTH;
   return canCopy ? [{ checkupId: nextVisit.id, questionsText }] : [];
 }
 
@@ -71,15 +73,19 @@ export function listDosesGivenWith(visit, item) {
   return isDoneCheckup ? visit.doses.filter((dose) => dose.doneDate === item.doneDate) : [];
 }
 
+export function buildNoteChange(item, note) {
+  return { checkupId: item.id, note: trimToNull(note) };
+}
+
 /** Converts the values of the completion form for `item` to changes. */
 export function buildCompletionChanges(visit, item, { state, doneDate, note }) {
-  const noteField = { note: trimToNull(note) };
+  const noteChange = buildNoteChange(item, note);
   if (state !== 'done') {
     const change = state === 'skipped' ? buildSkipChange(item) : buildReopenChange(item);
-    return [{ ...change, ...noteField }];
+    return [{ ...change, ...noteChange }];
   }
   return [
-    { ...buildDoneChange(item, doneDate), ...noteField },
+    { ...buildDoneChange(item, doneDate), ...noteChange },
     ...listDosesGivenWith(visit, item).map((dose) => buildDoneChange(dose, doneDate)),
   ];
 }

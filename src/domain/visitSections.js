@@ -3,6 +3,8 @@ import { isAfterLastDate } from './vaccination';
 import { findNextVisit, isOpen, listPendingAttendances, sortByDate } from './visits';
 
 const RECENT_VISIT_DAYS = 30;
+/** No later visit supersedes the last one, which can be held at any time in that year. */
+const LAST_VISIT_RECENT_DAYS = 365;
 const UPCOMING_VISIT_DAYS = 7;
 
 /** Returns the doses that are still open although the check-up is done or skipped. */
@@ -10,19 +12,18 @@ export function listOutstandingDoses(visit) {
   return isOpen(visit) ? [] : visit.doses.filter(isOpen);
 }
 
-function getSectionName(visit, { today, isLastVisit }) {
+function getSectionName(visit, { today, recentDays }) {
   if (visit.date > today) {
     return 'later';
   }
-  const firstRecentDate = addCalendarDays(today, -RECENT_VISIT_DAYS);
+  const firstRecentDate = addCalendarDays(today, -recentDays);
   const isRecent = visit.date >= firstRecentDate;
   // A dose past its last date cannot be caught up, so it is listed only while that is recent.
   const isListed = (dose) => isRecent || !isAfterLastDate(dose, firstRecentDate);
   if (listOutstandingDoses(visit).some(isListed)) {
     return 'withOutstandingDoses';
   }
-  // No later visit supersedes the last one, so it stays until it is marked.
-  if (isOpen(visit) && (isRecent || isLastVisit)) {
+  if (isOpen(visit) && isRecent) {
     return 'recent';
   }
   return visit.doneDate === today ? 'doneToday' : 'earlier';
@@ -34,8 +35,8 @@ export function groupVisits(visits, today) {
   const sections = { recent: [], withOutstandingDoses: [], doneToday: [], earlier: [], later: [] };
   for (const visit of sortByDate(visits)) {
     if (visit !== next) {
-      const isLastVisit = visit === visits.at(-1);
-      sections[getSectionName(visit, { today, isLastVisit })].push(visit);
+      const recentDays = visit === visits.at(-1) ? LAST_VISIT_RECENT_DAYS : RECENT_VISIT_DAYS;
+      sections[getSectionName(visit, { today, recentDays })].push(visit);
     }
   }
   return { ...sections, next };

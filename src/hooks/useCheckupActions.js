@@ -46,7 +46,7 @@ export function useCheckupActions(child) {
       const changes = buildVisitDoneChanges(visit, doneDate);
       applyChanges(visit.items, changes, formatMessage('health.marked.done', visit));
     },
-    /** The doses stay open, and the questions are copied to `nextVisit`, which may be null. */
+    /** The doses stay open, and the questions are copied to `nextVisit`, if there is one. */
     skipVisit(visit, nextVisit) {
       const message = formatMessage('health.marked.skipped', visit);
       const copyChanges = nextVisit ? buildQuestionCopyChanges(visit, nextVisit) : [];

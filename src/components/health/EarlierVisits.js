@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { isOpen } from '../../domain/visits';
+import { listOutstandingDoses } from '../../domain/visitSections';
 import { useCheckupActions } from '../../hooks/useCheckupActions';
 import { formatVisitNames } from '../../i18n/formatVisit';
+import { localizeText } from '../../i18n/i18n';
+import { joinWithDot } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconBadge } from '../IconBadge';
@@ -21,6 +24,11 @@ export function EarlierVisits({ child, visits }) {
   const badge = hasOpenVisits
     ? { icon: 'history', accent: 'sleep' }
     : { icon: 'check', accent: 'growth' };
+
+  function formatOpenItems(visit) {
+    const doseLabels = listOutstandingDoses(visit).map((dose) => localizeText(dose.label));
+    return visit.items.some(isOpen) && joinWithDot([...doseLabels, t('health.earlier.notMarked')]);
+  }
 
   return (
     <ListCard>
@@ -39,7 +47,7 @@ export function EarlierVisits({ child, visits }) {
             child={child}
             visit={visit}
             accent="sleep"
-            detail={isOpen(visit) && t('health.earlier.notMarked')}
+            detail={formatOpenItems(visit)}
           />
         ))}
       {hasOpenVisits && (

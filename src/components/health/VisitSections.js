@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { isOpen } from '../../domain/visits';
 import { findVisitToPrepare, groupVisits, listOutstandingDoses } from '../../domain/visitSections';
 import { useToday } from '../../hooks/useToday';
 import { listVisitFacts } from '../../i18n/formatVisit';
@@ -31,13 +32,14 @@ export function VisitSections({ child, visits }) {
     today,
   );
   const visitToPrepare = findVisitToPrepare({ recent, next });
+  const nextOpenVisit = [next, ...later].filter(Boolean).find(isOpen);
   const removableRowCount =
     recent.length + withOutstandingDoses.flatMap(listOutstandingDoses).length;
 
   return (
     <RepeatedTapGuard layoutKey={removableRowCount} style={styles.column}>
       {recent.map((visit) => (
-        <RecentVisitCard key={visit.id} child={child} visit={visit} nextVisit={next} />
+        <RecentVisitCard key={visit.id} child={child} visit={visit} nextVisit={nextOpenVisit} />
       ))}
       {withOutstandingDoses.map((visit) => (
         <OutstandingDosesCard key={visit.id} child={child} visit={visit} />

@@ -11,6 +11,7 @@ import { ItemFormCard } from '../../components/health/ItemFormCard';
 import { VisitItemLoader } from '../../components/health/VisitItemLoader';
 import {
   buildCompletionChanges,
+  buildNoteChange,
   getRecordDate,
   listDosesGivenWith,
 } from '../../domain/checkupChanges';
@@ -50,13 +51,25 @@ function CheckupForm({ child, visit, item }) {
   const state = useWatch({ control: form.control, name: 'state' });
   const hasLinkedDoses = listDosesGivenWith(visit, item).length > 0;
 
+  function submitValues(values) {
+    const { defaultValues } = form.formState;
+    const isNoteOnly =
+      values.state === defaultValues.state && values.doneDate === defaultValues.doneDate;
+    // A tapped reminder can change the item's state while this form is open below it.
+    return saveChanges(
+      isNoteOnly
+        ? [buildNoteChange(item, values.note)]
+        : buildCompletionChanges(visit, item, values),
+    );
+  }
+
   return (
     <FormScreen
       form={form}
       title={t(`health.kinds.${item.kind}`)}
       submitLabel={t('common.save')}
       savedMessage={t('health.completion.saved', { name: child.name })}
-      onSubmit={(values) => saveChanges(buildCompletionChanges(visit, item, values))}
+      onSubmit={submitValues}
     >
       <ItemFormCard child={child} item={item}>
         <StateField kind={item.kind} />

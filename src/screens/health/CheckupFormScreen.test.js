@@ -6,6 +6,7 @@ import {
   pickDate,
   pressButton,
   pressRadio,
+  tapReminder,
   typeText,
 } from '../../../test/userActions';
 import { MS_PER_MINUTE } from '../../constants/time';
@@ -92,4 +93,19 @@ it('edits the note when the clock is set back before the stored date', async () 
   await pressButton('Save');
 
   expect(await readDose()).toMatchObject({ doneDate: '2027-01-07', note: 'Right thigh' });
+});
+
+it('keeps a dose that was marked from a tapped reminder while its note was typed', async () => {
+  const app = await renderHealthTab({ now: '2027-01-29T12:00' });
+  await pressButton(/^Six-in-one, dose 1/);
+  await typeText('Note (optional)', 'Left thigh');
+  await tapReminder(app, 'visit:nora:visit-3-months:lead');
+  await pressButton('Mark the visit done');
+  await pressButton('Back');
+
+  await pressButton('Save');
+
+  expect(await app.readRecords()).toMatchObject({
+    'six-in-one-1': { doneDate: '2027-01-29', note: 'Left thigh' },
+  });
 });

@@ -29,6 +29,15 @@ describe('the questions of a visit that was not held', () => {
     expect(screen.getByText('Sleep?\nPorridge?')).toBeOnTheScreen();
   });
 
+  it('are not added twice', async () => {
+    const copiedRecords = { ...records, 'visit-4-months': { questionsText: 'Sleep?' } };
+    const { readRecords } = await renderHealthTab({ now: NOW, records: copiedRecords });
+
+    await pressButton('Not held, 3-month visit');
+
+    expect(await readRecords()).toMatchObject(copiedRecords);
+  });
+
   it('are removed from the next visit by Undo', async () => {
     const { readRecords } = await renderHealthTab({ now: NOW, records });
     await pressButton('Not held, 3-month visit');
@@ -131,6 +140,14 @@ describe('a rotavirus dose past its last date', () => {
     await renderHealthTab({ now: '2027-03-25T12:00', records });
 
     expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+
+  it('is named under the earlier visits', async () => {
+    await renderHealthTab({ now: '2027-03-25T12:00', records });
+
+    await pressButton(/^Earlier visits/);
+
+    expect(screen.getByText('Rotavirus, dose 2 · Not ticked off')).toBeOnTheScreen();
   });
 
   it('is not marked as given with the earlier visits', async () => {
