@@ -14,6 +14,7 @@ import { selectSettings, settingsChanged } from './settingsSlice';
 import { appActivated } from './todaySlice';
 
 const UNRELATED_SETTING_KEYS = ['activeChildId', 'theme'];
+const SCHEDULE_FIELDS = ['doneDate', 'isSkipped', 'appointmentAt'];
 /** Android batches alarms, so a reminder can still be pending after its time. */
 const MAX_DELIVERY_DELAY_MS = 2 * MS_PER_HOUR;
 
@@ -21,6 +22,15 @@ function isReminderSettingChange(action) {
   return (
     settingsChanged.match(action) &&
     Object.keys(action.payload).some((key) => !UNRELATED_SETTING_KEYS.includes(key))
+  );
+}
+
+function isVisitScheduleChange(action) {
+  return (
+    checkupApi.endpoints.updateCheckupRecords.matchFulfilled(action) &&
+    action.meta.arg.originalArgs.changes.some((change) =>
+      SCHEDULE_FIELDS.some((field) => field in change),
+    )
   );
 }
 
@@ -57,7 +67,7 @@ export function createReminderListener() {
       appActivated,
       isReminderSettingChange,
       childApi.endpoints.saveChild.matchFulfilled,
-      checkupApi.endpoints.updateCheckupRecords.matchFulfilled,
+      isVisitScheduleChange,
       // Every deletion ends by resetting the cache.
       api.util.resetApiState,
     ),

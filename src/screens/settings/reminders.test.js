@@ -84,6 +84,17 @@ describe('with milestone reminders on', () => {
     expect(scheduler.advanceClockTo(new Date('2027-01-26T10:00'))).toHaveLength(1);
   });
 
+  it('keeps a due reminder that has not been delivered when a question is saved', async () => {
+    await app.resumeApp('2027-01-26T09:05');
+    await pressTab('Health');
+    await pressButton(/^Your questions/);
+    await typeText('What would you like to ask?', 'Sleep?');
+
+    await pressButton('Save');
+
+    expect(scheduler.advanceClockTo(new Date('2027-01-26T10:00'))).toHaveLength(1);
+  });
+
   it('follows a change of language', async () => {
     await pressButton(/^Language/);
     await pressRadio('Norsk bokmål');
