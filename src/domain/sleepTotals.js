@@ -53,29 +53,36 @@ export function sumSleepMinutesByDay(sleepLogs, now) {
   );
 }
 
-/** A date without sleep from both of its nights is one on which logging began, paused or ended. */
-function isFullyLogged(date, dailyIntervals) {
+/** Returns from how many of its two nights, the one before and the one after, `date` has sleep. */
+function countLoggedNights(date, dailyIntervals) {
   const intervals = dailyIntervals.filter((interval) => interval.date === date);
-  return (
-    intervals[0].start < toInstant(date, MORNING_START_HOUR) &&
-    intervals.at(-1).end > toInstant(date, EVENING_START_HOUR)
-  );
+  const hasMorningSleep = intervals[0].start < toInstant(date, MORNING_START_HOUR);
+  const hasEveningSleep = intervals.at(-1).end > toInstant(date, EVENING_START_HOUR);
+  return Number(hasMorningSleep) + Number(hasEveningSleep);
 }
 
-/** Partly logged days and today would lower the average, so each counts only without better data. */
+/**
+ * Averages the past days that have both nights, or else those with naps alone. A day with one night
+ * is one on which logging began or ended. Today is unfinished, so it counts only as the sole day.
+ */
 function calculateDailyAverage(minutesByDay, dailyIntervals, today) {
   const pastDates = Object.keys(minutesByDay).filter((date) => date !== today);
   if (pastDates.length === 0) {
     return minutesByDay[today] ?? null;
   }
-  const fullyLoggedDates = pastDates.filter((date) => isFullyLogged(date, dailyIntervals));
-  const dates = fullyLoggedDates.length > 0 ? fullyLoggedDates : pastDates;
-  return Math.round(sumNumbers(dates.map((date) => minutesByDay[date])) / dates.length);
+
+  function averageDays(nightCount) {
+    const totals = pastDates
+      .filter((date) => countLoggedNights(date, dailyIntervals) === nightCount)
+      .map((date) => minutesByDay[date]);
+    return totals.length > 0 ? Math.round(sumNumbers(totals) / totals.length) : null;
+  }
+  return averageDays(2) ?? averageDays(0);
 }
 
 /**
  * Summarizes the days from `startDate` to `endDate` inclusive. Days without sleep are left out of
- * `minutesByDay` and of the average. `averageMinutes` and `longestMinutes` are null without sleep.
+ * `minutesByDay` and of the average. `averageMinutes` and `longestMinutes` are null without data.
  */
 export function summarizeSleep(sleepLogs, { startDate, endDate, now }) {
   const isInRange = (date) => isDateInRange(date, { startDate, endDate });

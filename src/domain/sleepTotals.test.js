@@ -91,6 +91,12 @@ describe('summarizeSleep', () => {
     expect(summarizeSleep(sleepLogs, RANGE).averageMinutes).toBe(480);
   });
 
+  it('has no average after the first night', () => {
+    const sleepLogs = buildSleepLogs(['2027-01-07T20:00', '2027-01-08T07:00']);
+
+    expect(summarizeSleep(sleepLogs, RANGE).averageMinutes).toBeNull();
+  });
+
   it('averages today alone if no other day has sleep', () => {
     const sleepLogs = buildSleepLogs(['2027-01-08T10:00', '2027-01-08T11:00']);
 
@@ -102,7 +108,7 @@ describe('summarizeSleep', () => {
 
     expect(summarizeSleep(sleepLogs, RANGE)).toEqual({
       minutesByDay: { '2027-01-02': 370 },
-      averageMinutes: 370,
+      averageMinutes: null,
       longestMinutes: 630,
     });
   });

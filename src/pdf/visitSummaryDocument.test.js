@@ -140,7 +140,11 @@ describe('sleep and feeds', () => {
   });
 
   it('leaves days without logs out of the average', () => {
-    expect(renderText({ sleepLogs: [NIGHT_SLEEP] })).toContain('Average sleep: 6 h 10 min a day.');
+    const secondNight = buildSleepLog({ start: '2027-01-02T20:00', end: '2027-01-03T06:00' });
+
+    expect(renderText({ sleepLogs: [NIGHT_SLEEP, secondNight] })).toContain(
+      'Average sleep: 10 h 10 min a day.',
+    );
   });
 
   it('sums the feeds of a day', () => {

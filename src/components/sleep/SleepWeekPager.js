@@ -37,7 +37,7 @@ export function SleepWeekPager({ child }) {
     if (averageMinutes !== null) {
       return t('sleep.chart.average', { duration: formatDuration(averageMinutes) });
     }
-    return query.currentData && t('sleep.chart.noSleep');
+    return query.currentData && Object.keys(minutesByDay).length === 0 && t('sleep.chart.noSleep');
   }
 
   return (

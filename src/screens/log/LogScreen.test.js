@@ -34,10 +34,11 @@ describe('sleep', () => {
   });
 
   it('summarizes today and the last seven days', async () => {
-    await renderLogApp({ segment: 'Sleep', sleeps: [NIGHT, NAP] });
+    const secondNight = { start: '2027-01-07T20:00', end: '2027-01-08T06:00' };
+    await renderLogApp({ segment: 'Sleep', sleeps: [NIGHT, secondNight, NAP] });
 
-    expect(screen.getByLabelText('Today: 1 h 24 min')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Daily average: 5 h 15 min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Today: 7 h 24 min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Daily average: 10 h 10 min')).toBeOnTheScreen();
     expect(screen.getByLabelText('Longest: 10 h 30 min')).toBeOnTheScreen();
   });
 
