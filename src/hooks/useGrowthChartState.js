@@ -4,6 +4,12 @@ import { findAgeRange, getDefaultAgeRange, listAgeRanges } from '../charts/growt
 import { listMeasurements } from '../domain/growthMeasurements';
 import { useToday } from './useToday';
 
+/** Returns the id of the entry that was created last, whatever its date. */
+function getNewestEntryId(entries) {
+  const maxCreatedAt = Math.max(...entries.map((entry) => entry.createdAt));
+  return entries.find((entry) => entry.createdAt === maxCreatedAt)?.id;
+}
+
 /**
  * The measure, age range and point that the chart screen shows. Until the user chooses, the range
  * fits the child's age. Without a selection inside the range, its latest point is selected.
@@ -12,10 +18,11 @@ export function useGrowthChartState({ child, entries, initialMeasure = 'weight',
   const today = useToday();
   const [measure, setMeasure] = useState(initialMeasure);
   const [ageRangeId, setAgeRangeId] = useState(null);
-  const entryCount = entries.length;
-  const [selection, setSelection] = useState({ entryId: initialEntryId, entryCount });
-  // Adding an entry ends the selection, so that the latest measurement shows.
-  const selectedEntryId = entryCount > selection.entryCount ? null : selection.entryId;
+  const newestEntryId = getNewestEntryId(entries);
+  const [selection, setSelection] = useState({ entryId: initialEntryId, newestEntryId });
+  // An entry that was added after the selection replaces it.
+  const selectedEntryId =
+    selection.newestEntryId === newestEntryId ? selection.entryId : newestEntryId;
 
   const measurements = useMemo(
     () => listMeasurements(child, entries, measure),
@@ -30,7 +37,7 @@ export function useGrowthChartState({ child, entries, initialMeasure = 'weight',
     visibleMeasurements.at(-1);
 
   function selectMeasurement({ entryId, ageDays }) {
-    setSelection({ entryId, entryCount });
+    setSelection({ entryId, newestEntryId });
     if (ageDays > ageRange.endAgeDays) {
       setAgeRangeId(findAgeRange(ageRanges, ageDays).id);
     }

@@ -8,7 +8,7 @@ import {
   renderGrowthLog,
   tapChart,
 } from '../../../test/drivers/growthDriver';
-import { pressButton, pressRadio, pressTab, typeText } from '../../../test/userActions';
+import { pickDate, pressButton, pressRadio, pressTab, typeText } from '../../../test/userActions';
 
 function getSelectedValue() {
   return getSelectedMeasurement().getByRole('heading');
@@ -191,13 +191,14 @@ it('loads on retry after a failed read', async () => {
   expect(getSelectedValue()).toHaveTextContent('5.35 kg');
 });
 
-it('selects a measurement that is added from the chart', async () => {
+it('selects an older measurement that is added from the chart', async () => {
   await renderGrowthLog({ entries: buildGrowthEntries([{ date: '2026-12-11', weightKg: 4.5 }]) });
   await pressButton(/^Weight, 4.5/);
   await pressButton('Add measurement');
-  await typeText('Weight (kg or g)', '5400');
+  await pickDate('Date', '2026-11-10');
+  await typeText('Weight (kg or g)', '3600');
 
   await pressButton('Save measurement');
 
-  expect(getSelectedValue()).toHaveTextContent('5.4 kg');
+  expect(getSelectedValue()).toHaveTextContent('3.6 kg');
 });
