@@ -27,10 +27,10 @@ export const SWATCH_ACCENTS = {
   purple: 'sleep',
 };
 
-/** Weights are selected by family: with fontWeight, Android falls back to the system font. */
 /** Amber: red is reserved for input errors and deletions. */
 export const WARNING_ACCENT = 'food';
 
+/** Weights are selected by family: with fontWeight, Android falls back to the system font. */
 export const FONTS = {
   regular: 'Nunito_400Regular',
   semiBold: 'Nunito_600SemiBold',

@@ -95,14 +95,17 @@ describe('a skill marked as noticed', () => {
     expect(screen.queryByText(/^Noticed/)).toBeNull();
   });
 
-  it('gets its mark back through Undo', async () => {
+  it('gets its date back through Undo', async () => {
+    await openSkillMenu();
+    await pressButton('Change the date');
+    await confirmPicker('2027-01-02T12:00');
     await openSkillMenu();
     await pressButton('Remove the mark');
     await advanceTime(1000);
 
     await pressButton('Undo');
 
-    expect(screen.getByText('Noticed 8 January')).toBeOnTheScreen();
+    expect(screen.getByText('Noticed 2 January')).toBeOnTheScreen();
   });
 
   it('starts a diary entry with the title and milestone filled in', async () => {
