@@ -1,4 +1,12 @@
-import { inferCorrectedInstant, inferRecentInstant, inferSleepDates } from './dateInference';
+import * as fc from 'fast-check';
+
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../constants/time';
+import {
+  inferCorrectedInstant,
+  inferCorrectedSleepDates,
+  inferRecentInstant,
+  inferSleepDates,
+} from './dateInference';
 
 /** `dayAndTime` is "DD HH:mm" in January 2027. */
 function parseInstant(dayAndTime) {
@@ -65,4 +73,36 @@ describe('inferSleepDates', () => {
 
     expect(inferSleepDates(interval, { anchor: 'start' })).toEqual(interval);
   });
+});
+
+it('inferCorrectedSleepDates restores the dates of any sleep that overlaps the stored one', () => {
+  const arbitraryMs = (max) =>
+    fc.integer({ min: 1, max }).map((minutes) => minutes * MS_PER_MINUTE);
+  // Both sleeps contain `instant`, and reach at most 6 hours to each side of it.
+  const arbitraryMargins = fc.tuple(arbitraryMs(360), arbitraryMs(360));
+  const buildSleep = (instant, [beforeMs, afterMs]) => ({
+    start: instant - beforeMs,
+    end: instant + afterMs,
+  });
+
+  fc.assert(
+    fc.property(
+      arbitraryMs(1440),
+      arbitraryMargins,
+      arbitraryMargins,
+      (timeMs, storedMargins, margins) => {
+        const instant = parseInstant('05 00:00') + timeMs;
+        const expected = buildSleep(instant, margins);
+        const onOtherDates = {
+          start: expected.start + 48 * MS_PER_HOUR,
+          end: expected.end - 24 * MS_PER_HOUR,
+        };
+
+        expect(inferCorrectedSleepDates(onOtherDates, buildSleep(instant, storedMargins))).toEqual(
+          expected,
+        );
+      },
+    ),
+    { seed: 1, numRuns: 1000 },
+  );
 });

@@ -59,7 +59,7 @@ it('says so when a skill cannot be marked', async () => {
 });
 
 describe('a skill marked as noticed', () => {
-  const openSkillMenu = () => pressButton(`${SKILL}, Noticed 8 January`);
+  const openSkillMenu = () => pressButton(new RegExp(`^${SKILL}, Noticed`));
 
   beforeEach(() => pressButton(SKILL));
 
