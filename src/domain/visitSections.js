@@ -3,7 +3,7 @@ import { isAfterLastDate } from './vaccination';
 import { findNextVisit, isOpen, listPendingAttendances, sortByDate } from './visits';
 
 const RECENT_VISIT_DAYS = 30;
-/** No later visit supersedes the last one, which can be held at any time in that year. */
+/** No later visit supersedes the last one, so it stays on the tab longer. */
 const LAST_VISIT_RECENT_DAYS = 365;
 const UPCOMING_VISIT_DAYS = 7;
 

@@ -49,20 +49,21 @@ function EditablePhoto({ photo, label, isCover, isImporting, onPress }) {
 export function EditablePhotoGrid({ photos, isImporting, onChange }) {
   const { t } = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState(null);
-  const [removalIndex, setRemovalIndex] = useState(null);
-  const omitPhoto = (photoIndex) => photos.filter((_, index) => index !== photoIndex);
+  const [photoToRemove, setPhotoToRemove] = useState(null);
+  const selectedPhoto = photos[selectedIndex];
+  const omitPhoto = ({ id }) => photos.filter((photo) => photo.id !== id);
   const getLabel = (index) => t('diary.photoPosition', { number: index + 1, total: photos.length });
 
   const coverAction = {
     label: t('diary.makeCover'),
     icon: 'star-outline',
-    onPress: () => onChange([photos[selectedIndex], ...omitPhoto(selectedIndex)]),
+    onPress: () => onChange([selectedPhoto, ...omitPhoto(selectedPhoto)]),
   };
   const removeAction = {
     label: t('diary.removePhoto'),
     icon: 'trash-can-outline',
     isDestructive: true,
-    onPress: () => setRemovalIndex(selectedIndex),
+    onPress: () => setPhotoToRemove(selectedPhoto),
   };
 
   return (
@@ -86,13 +87,13 @@ export function EditablePhotoGrid({ photos, isImporting, onChange }) {
           onClose={() => setSelectedIndex(null)}
         />
       )}
-      {removalIndex !== null && (
+      {photoToRemove && (
         <ConfirmDialog
           title={t('diary.removePhotoTitle')}
           message={t('diary.removePhotoMessage')}
           confirmLabel={t('diary.removePhotoConfirm')}
-          onConfirm={() => onChange(omitPhoto(removalIndex))}
-          onClose={() => setRemovalIndex(null)}
+          onConfirm={() => onChange(omitPhoto(photoToRemove))}
+          onClose={() => setPhotoToRemove(null)}
         />
       )}
     </>
