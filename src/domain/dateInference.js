@@ -4,7 +4,7 @@ import { getMinutes } from 'date-fns/getMinutes';
 
 import { MS_PER_HOUR } from '../constants/time';
 import { addCalendarDays, toCalendarDate, toInstant } from '../utils/calendarDate';
-import { MAX_SLEEP_MS } from './sleepLog';
+import { hasOverlap, MAX_SLEEP_MS } from './sleepLog';
 
 /** A time this close ahead is an input error, which validation reports, rather than yesterday. */
 const FUTURE_TOLERANCE_MS = MS_PER_HOUR;
@@ -78,9 +78,7 @@ export function inferCorrectedSleepDates({ start, end }, storedSleep) {
     end: inferSleepEnd(newStart, end, maxNightMs),
   });
   const starts = [0, -1, 1].map((dayOffset) => moveToDay(start, storedSleep.start, dayOffset));
-  const overlappingDates = starts
-    .map(buildDates)
-    .find((dates) => dates.start < storedSleep.end && storedSleep.start < dates.end);
+  const overlappingDates = starts.map(buildDates).find((dates) => hasOverlap(dates, storedSleep));
 
   return overlappingDates ?? buildDates(inferCorrectedInstant(starts[0], storedSleep.start));
 }

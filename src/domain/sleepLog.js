@@ -35,6 +35,11 @@ export function getSleepInterval(sleepLog, now) {
   return end > start && !isStaleSleepTimer(sleepLog, now) ? { start, end } : null;
 }
 
+/** Intervals that only touch do not overlap. */
+export function hasOverlap(first, second) {
+  return first.start < second.end && second.start < first.end;
+}
+
 /** Returns the first other item of `sleepLogs` that shares time with `sleepLog`, if any. */
 export function findOverlappingSleep(sleepLog, sleepLogs, now) {
   const interval = getSleepInterval(sleepLog, now);
@@ -45,6 +50,6 @@ export function findOverlappingSleep(sleepLog, sleepLogs, now) {
     .filter((otherLog) => otherLog.id !== sleepLog.id)
     .find((otherLog) => {
       const other = getSleepInterval(otherLog, now);
-      return other && other.start < interval.end && interval.start < other.end;
+      return other && hasOverlap(other, interval);
     });
 }

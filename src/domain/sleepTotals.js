@@ -42,15 +42,19 @@ export function listDailySleepIntervals(sleepLogs, now) {
   return mergeIntervals(listSleepIntervals(sleepLogs, now)).flatMap(splitAtMidnight);
 }
 
-/** Returns `{ 'YYYY-MM-DD': minutes }`, split at local midnight, with overlaps counted once. */
-export function sumSleepMinutesByDay(sleepLogs, now) {
-  const days = groupAdjacent(listDailySleepIntervals(sleepLogs, now), ({ date }) => date);
+function sumIntervalMinutesByDay(dailyIntervals) {
+  const days = groupAdjacent(dailyIntervals, ({ date }) => date);
   return Object.fromEntries(
     days.map(({ key: date, items: intervals }) => {
       const durationMs = sumNumbers(intervals.map(({ start, end }) => end - start));
       return [date, Math.round(durationMs / MS_PER_MINUTE)];
     }),
   );
+}
+
+/** Returns `{ 'YYYY-MM-DD': minutes }`, split at local midnight, with overlaps counted once. */
+export function sumSleepMinutesByDay(sleepLogs, now) {
+  return sumIntervalMinutesByDay(listDailySleepIntervals(sleepLogs, now));
 }
 
 /** Returns from how many of its two nights, the one before and the one after, `date` has sleep. */
@@ -86,10 +90,10 @@ function calculateDailyAverage(minutesByDay, dailyIntervals, today) {
  */
 export function summarizeSleep(sleepLogs, { startDate, endDate, now }) {
   const isInRange = (date) => isDateInRange(date, { startDate, endDate });
-  const minutesByDay = Object.fromEntries(
-    Object.entries(sumSleepMinutesByDay(sleepLogs, now)).filter(([date]) => isInRange(date)),
-  );
   const dailyIntervals = listDailySleepIntervals(sleepLogs, now);
+  const minutesByDay = Object.fromEntries(
+    Object.entries(sumIntervalMinutesByDay(dailyIntervals)).filter(([date]) => isInRange(date)),
+  );
   const durations = listSleepIntervals(sleepLogs, now)
     .filter((interval) => splitAtMidnight(interval).some(({ date }) => isInRange(date)))
     .map(({ start, end }) => countMinutesBetween(start, end));
