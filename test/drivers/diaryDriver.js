@@ -4,7 +4,7 @@ import { listDiaryEntries } from '../../src/database/diaryEntryRepository';
 import { buildChild, buildSibling } from '../builders/buildChild';
 import { renderApp } from '../renderApp';
 import { seedDiaryEntries } from '../seeds/seedDiaryEntries';
-import { pressButton, pressTab } from '../userActions';
+import { pressButton, pressTab, typeText } from '../userActions';
 
 export const CAMERA_PHOTO_SIZE = { width: 4000, height: 3000 };
 
@@ -25,6 +25,12 @@ export async function renderNewEntryForm(options) {
   return app;
 }
 
+export async function renderTypedForm() {
+  const app = await renderNewEntryForm();
+  await typeText('Text', 'She rolled over');
+  return app;
+}
+
 export async function renderEntry(entry, options) {
   const app = await renderDiary([entry], options);
   await pressButton(new RegExp(`^${entry.title},`));
@@ -40,6 +46,15 @@ export async function renderEditForm(entry, options) {
 export async function addLibraryPhotos({ services }, photoCount) {
   services.photoPicker.queuePhotos(Array(photoCount).fill(CAMERA_PHOTO_SIZE));
   await pressButton('Choose photos');
+}
+
+export async function leaveForm(buttonLabel) {
+  await pressButton('Back');
+  await pressButton(buttonLabel);
+}
+
+export function queryDraftButton() {
+  return screen.queryByRole('button', { name: /^Continue your draft/ });
 }
 
 export async function restartIntoDraft({ restartApp }) {

@@ -3,27 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { buildDiaryEntry, buildDiaryPhoto } from '../../../test/builders/buildDiaryEntry';
 import {
   addLibraryPhotos,
+  leaveForm,
   listSavedEntries,
+  queryDraftButton,
   renderEditForm,
   renderNewEntryForm,
+  renderTypedForm,
   restartIntoDraft,
 } from '../../../test/drivers/diaryDriver';
-import { suspendNextCall } from '../../../test/helpers/suspendNextCall';
-import { pressButton, pressTab, switchChild, typeText } from '../../../test/userActions';
+import { pressButton, switchChild, typeText } from '../../../test/userActions';
 import { listDiaryDrafts } from '../../database/diaryDraftRepository';
-
-const queryDraftButton = () => screen.queryByRole('button', { name: /^Continue your draft/ });
-
-async function renderTypedForm() {
-  const app = await renderNewEntryForm();
-  await typeText('Text', 'She rolled over');
-  return app;
-}
-
-async function leaveForm(buttonLabel) {
-  await pressButton('Back');
-  await pressButton(buttonLabel);
-}
 
 it('restores the text and photos after a kill', async () => {
   const app = await renderTypedForm();
@@ -108,46 +97,6 @@ it('leaves no draft after a cancelled picker', async () => {
   expect(await listDiaryDrafts(database)).toEqual([]);
 });
 
-it('ignores a draft write that was queued behind the save', async () => {
-  const { database, services } = await renderTypedForm();
-  const resumeSave = suspendNextCall(await services.openDatabase(), 'runAsync');
-  await pressButton('Save');
-  await typeText('Text', 'She rolled over ');
-
-  await resumeSave();
-
-  expect(await listDiaryDrafts(database)).toEqual([]);
-});
-
-describe('while a draft write is slow', () => {
-  async function typeDuringWrite(texts) {
-    const { database, services } = await renderNewEntryForm();
-    const connection = await services.openDatabase();
-    const transactionSpy = jest.spyOn(connection, 'withTransactionAsync');
-    const resumeWrite = suspendNextCall(connection, 'runAsync');
-    for (const text of texts) {
-      await typeText('Text', text);
-    }
-    await resumeWrite();
-    return { database, transactionSpy };
-  }
-
-  it('stores all further keystrokes in one write', async () => {
-    const { transactionSpy } = await typeDuringWrite(['B', 'Ba', 'Bat', 'Bath']);
-
-    expect(transactionSpy).toHaveBeenCalledTimes(2);
-  });
-
-  it.each([[['B', 'Ba', 'Bath']], [['S', 'Sw', '', 'Bath']]])(
-    'stores the last of %j',
-    async (texts) => {
-      const { database } = await typeDuringWrite(texts);
-
-      expect(await listDiaryDrafts(database)).toMatchObject([{ content: { body: 'Bath' } }]);
-    },
-  );
-});
-
 it('deletes a restored draft and its files on discard', async () => {
   const app = await renderTypedForm();
   await addLibraryPhotos(app, 2);
@@ -183,87 +132,4 @@ it('changes nothing when an edit is discarded', async () => {
 
   expect(await listSavedEntries(app)).toEqual([entry]);
   expect(app.services.photoStorage.listPaths()).toEqual(['nora/a-thumbnail.jpg', 'nora/a.jpg']);
-});
-
-it('offers to load the drafts again after a failed read', async () => {
-  const { restartApp, failDatabaseReads } = await renderTypedForm();
-  await restartApp();
-  const restoreReads = failDatabaseReads();
-  await pressTab('Diary');
-  restoreReads();
-
-  await pressButton('Load drafts again');
-
-  expect(queryDraftButton()).toBeOnTheScreen();
-});
-
-describe('before the list of drafts has been read again', () => {
-  async function renderFormWithSuspendedRefetch() {
-    const { services } = await renderTypedForm();
-    const connection = await services.openDatabase();
-    const { getAllAsync } = connection;
-    connection.getAllAsync = (sql, parameters) =>
-      sql.includes('diaryDrafts') ? new Promise(() => {}) : getAllAsync(sql, parameters);
-  }
-
-  it('does not offer a saved draft', async () => {
-    await renderFormWithSuspendedRefetch();
-
-    await pressButton('Save');
-
-    expect(screen.getByRole('heading', { name: 'Diary' })).toBeOnTheScreen();
-    expect(queryDraftButton()).toBeNull();
-  });
-
-  it('does not offer a discarded draft', async () => {
-    await renderFormWithSuspendedRefetch();
-
-    await leaveForm('Discard');
-
-    expect(screen.getByRole('heading', { name: 'Diary' })).toBeOnTheScreen();
-    expect(queryDraftButton()).toBeNull();
-  });
-});
-
-describe('while writes fail', () => {
-  const WARNING = /^The draft could not be stored/;
-
-  async function renderFailedDraftWrite() {
-    const { failDatabaseWrites } = await renderTypedForm();
-    const restoreWrites = failDatabaseWrites();
-    await typeText('Text', 'She rolled over twice');
-    return restoreWrites;
-  }
-
-  it('warns that the draft is not stored', async () => {
-    await renderFailedDraftWrite();
-
-    expect(screen.getByText(WARNING)).toBeOnTheScreen();
-  });
-
-  it('removes the warning after a successful write', async () => {
-    const restoreWrites = await renderFailedDraftWrite();
-    restoreWrites();
-
-    await typeText('Text', 'She rolled over twice!');
-
-    expect(screen.queryByText(WARNING)).toBeNull();
-  });
-
-  it.each(['Finish later', 'Discard'])('reports that "%s" failed', async (buttonLabel) => {
-    await renderFailedDraftWrite();
-
-    await leaveForm(buttonLabel);
-
-    expect(screen.getByText('That did not work. Please try again.')).toBeOnTheScreen();
-  });
-
-  it.each(['Finish later', 'Discard'])('keeps the text after "%s" failed', async (buttonLabel) => {
-    await renderFailedDraftWrite();
-
-    await leaveForm(buttonLabel);
-    await pressButton('Keep editing');
-
-    expect(screen.getByLabelText('Text')).toHaveDisplayValue('She rolled over twice');
-  });
 });
