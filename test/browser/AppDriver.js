@@ -42,7 +42,7 @@ export class AppDriver {
   }
 
   async waitForButton(name) {
-    await this.page.getByRole('button', { name }).first().waitFor();
+    await this.page.getByRole('button', { name }).waitFor();
   }
 
   async pressTab(name) {

@@ -4,7 +4,7 @@ import { DEMO_URL } from '../browser/serverUrls';
 /** For each tab, a button that shows only when its records have loaded. */
 const BUTTON_NAMES_BY_TAB = {
   Log: 'Previous week',
-  Food: 'Bottle, 90 ml',
+  Food: 'Add a feed',
   Growth: 'See growth chart',
   Diary: 'A real smile',
   Health: 'Visit summary',

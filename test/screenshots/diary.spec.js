@@ -9,7 +9,7 @@ async function openDiary(app, demoOptions = { hasRecords: true }) {
   await app.openDemo(demoOptions);
   await app.pressTab(app.t('tabs.diary'));
   const addLabel = app.t(demoOptions.hasRecords ? 'diary.newEntry' : 'diary.emptyAction');
-  await app.page.getByRole('button', { name: addLabel }).waitFor();
+  await app.waitForButton(addLabel);
 }
 
 test('diary, entry and photo viewer', async ({ app, captureScreen }) => {

@@ -17,7 +17,7 @@ test('failed save and failed read', async ({ app, page, captureScreen }) => {
   await app.openDemo({ hasRecords: false });
   await app.pressTab(app.t('tabs.log'));
   await app.pressButton(app.t('sleep.add'));
-  await page.getByRole('button', { name: app.t('sleep.save') }).waitFor();
+  await app.waitForButton(app.t('sleep.save'));
   await page.evaluate(simulateDatabaseFailure);
 
   await app.pressButton(app.t('sleep.save'));

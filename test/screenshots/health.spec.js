@@ -69,6 +69,11 @@ test('recent visit and outstanding dose', async ({ app, captureScreen }) => {
 test('rotavirus dose past its last date', async ({ app, captureScreen }) => {
   await openWithoutRecords(app, '2026-09-14');
   await captureScreen('health-age-limit');
+  await app.pressButton(`${app.t('health.states.checkup.done')},`);
+  await app.pressButton(app.t('common.today'), { exact: true });
+  await app.waitForButton(getLabel(app, 'rotavirus-2'));
+  await openHealthTab(app, { now: '2027-01-09T12:00+01:00' });
+  await captureScreen('health-expired-dose');
 });
 
 test('health tab after the last visit', async ({ app, captureScreen }) => {

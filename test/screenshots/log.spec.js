@@ -3,14 +3,10 @@ import { test } from '../browser/fixtures';
 const LATER = '2027-01-08T12:42:08+01:00';
 const NEXT_DAY = '2027-01-09T14:00+01:00';
 
-async function waitForButton(app, name) {
-  await app.page.getByRole('button', { name }).waitFor();
-}
-
 async function openSegment(app, segment) {
   await app.pressTab(app.t('tabs.log'));
   await app.pressTab(app.t(`log.segments.${segment}`));
-  await waitForButton(app, app.t(`${segment}.add`));
+  await app.waitForButton(app.t(`${segment}.add`));
 }
 
 async function pickTime(app, labelKey, time) {
@@ -29,7 +25,7 @@ test('sleep list and form', async ({ app, captureScreen }) => {
   await captureScreen('log-sleep-delete');
   await app.pressButton(app.t('common.cancel'));
   await app.pressButton(app.t('sleep.add'));
-  await waitForButton(app, app.t('sleep.save'));
+  await app.waitForButton(app.t('sleep.save'));
   await captureScreen('sleep-form');
   await pickTime(app, 'sleep.fellAsleep', '10:45');
   await captureScreen('sleep-form-overlap', { isFullHeight: true });
@@ -43,7 +39,7 @@ test('food list and form', async ({ app, captureScreen }) => {
   await openSegment(app, 'food');
   await captureScreen('log-food');
   await app.pressButton(app.t('food.add'));
-  await waitForButton(app, app.t('food.save'));
+  await app.waitForButton(app.t('food.save'));
   await captureScreen('feed-form-breast');
   await app.pressTab(app.t('food.types.solids'));
   await captureScreen('feed-form-solids');
@@ -60,8 +56,8 @@ test('running and stale timers', async ({ app, captureScreen }) => {
   await captureScreen('home-feed-sheet');
   await app.pressButton(`${app.t('food.shortKinds.breast_r')},`);
   await app.pressButton(app.t('sleep.startTimer'));
-  await waitForButton(app, app.t('sleep.stopTimer'));
-  await waitForButton(app, app.t('food.stopTimer'));
+  await app.waitForButton(app.t('sleep.stopTimer'));
+  await app.waitForButton(app.t('food.stopTimer'));
   await app.page.getByRole('button', { name: app.t('food.switchSide') }).scrollIntoViewIfNeeded();
   await captureScreen('home-timers');
 
@@ -71,20 +67,20 @@ test('running and stale timers', async ({ app, captureScreen }) => {
   await openSegment(app, 'food');
   await captureScreen('log-food-timer');
   await app.pressButton(app.t('log.editTimer'));
-  await waitForButton(app, app.t('food.save'));
+  await app.waitForButton(app.t('food.save'));
   await captureScreen('feed-form-timer');
 
   await app.openDemo({ now: NEXT_DAY });
-  await waitForButton(app, app.t('food.stopTimer'));
+  await app.waitForButton(app.t('food.stopTimer'));
   await captureScreen('home-timers-forgotten');
   await app.pressButton(app.t('sleep.stopTimer'));
-  await waitForButton(app, app.t('sleep.save'));
+  await app.waitForButton(app.t('sleep.save'));
   await captureScreen('sleep-form-forgotten');
 });
 
 test('empty logs', async ({ app, captureScreen }) => {
   await app.openDemo({ hasRecords: false });
-  await waitForButton(app, app.t('food.openSheet'));
+  await app.waitForButton(app.t('food.openSheet'));
   await captureScreen('home-empty');
   await openSegment(app, 'sleep');
   await captureScreen('log-sleep-empty');
@@ -97,10 +93,21 @@ test('twins', async ({ app, captureScreen }) => {
   await app.pressButton(app.t('log.twin.switchTo', { name: 'Iver' }));
   await app.pressButton(app.t('sleep.startTimer'));
   await app.pressButton(app.t('log.twin.switchTo', { name: app.babyName }));
-  await waitForButton(app, app.t('log.twin.asleep'));
+  await app.waitForButton(app.t('log.twin.asleep'));
   await captureScreen('home-twins');
   await app.pressTab(app.t('tabs.diary'));
   await captureScreen('diary-twins');
   await app.pressTab(app.t('tabs.health'));
   await captureScreen('health-twins');
+});
+
+test('sleep overview after the first night', async ({ app, captureScreen }) => {
+  await app.openDemo({ hasRecords: false });
+  await openSegment(app, 'sleep');
+  await app.pressButton(app.t('sleep.add'));
+  await pickTime(app, 'sleep.fellAsleep', '20:00');
+  await pickTime(app, 'sleep.wokeUp', '07:00');
+  await app.pressButton(app.t('sleep.save'));
+  await app.waitForButton(app.t('sleep.chart.previous'));
+  await captureScreen('log-sleep-first-night');
 });

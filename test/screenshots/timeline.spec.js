@@ -53,3 +53,12 @@ test('celebration', async ({ app, page, captureScreen }) => {
   await page.getByRole('dialog').waitFor();
   await captureScreen('celebration');
 });
+
+test('skill from a period that ended long ago', async ({ app, page, captureScreen }) => {
+  const { title, skills } = getMilestone(2);
+  await app.openDemo({ hasRecords: false, babyOverrides: { birthDate: '2024-03-01' } });
+  await app.pressButton(title[app.language]);
+  await app.pressButton(skills[0].text[app.language]);
+  await page.getByRole('dialog').waitFor();
+  await captureScreen('milestone-skill-date');
+});
